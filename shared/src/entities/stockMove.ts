@@ -1,0 +1,48 @@
+import { sumOf } from '../finance/money';
+import { Refusal } from '../problems';
+import { everyone, nobody } from '../roles';
+import { invalid } from '../validation/check';
+import { choice, decimal, id, instant, issue, line, object, optionalId, price } from '../validation/fields';
+import type { Entity, Stored } from './entity';
+
+export const MAX_QUANTITY = 1_000_000;
+export const moveReasons = ['purchase', 'project_use', 'correction'] as const;
+
+export const stockMoveSchema = object({
+  itemId: id().required(),
+  /** Negative takes stock out. A positive `project_use` brings it back from the site. */
+  delta: decimal(-MAX_QUANTITY, MAX_QUANTITY, 3).notOneOf([0], issue('notZero')).required(),
+  reason: choice(moveReasons).required(),
+  projectId: optionalId(),
+  note: line(500).default(''),
+  at: instant().required(),
+  byId: id().required(),
+  /** The item's cost when the server took the move. */
+  unitCost: price().default(0),
+});
+
+export type StockMove = Stored<typeof stockMoveSchema>;
+
+/** An item's quantity is the sum of its moves, and is stored nowhere. */
+export const quantityOf = (moves: readonly { delta: number }[]): number =>
+  sumOf(moves, ({ delta }) => delta).toNumber();
+
+export const stockMove: Entity<StockMove> = {
+  path: 'stock-moves',
+  schema: stockMoveSchema,
+  access: { read: everyone, create: everyone, update: nobody, delete: nobody },
+  financeFields: ['unitCost'],
+  computed: ['byId', 'unitCost'],
+  references: {
+    itemId: { to: 'stockItem', onDelete: 'item_in_use' },
+    projectId: { to: 'project', onDelete: 'unlink' },
+  },
+  defaults: (_payload, { actor, at }) => ({ at, byId: actor.id }),
+  rules({ itemId, delta, reason, projectId }, _before, { records }) {
+    const item = records.get('stockItem', itemId);
+    if (!item?.stocked) throw new Refusal('item_not_stocked');
+    if (reason === 'purchase' && delta < 0) throw invalid('delta', 'moreThan', 0);
+    if (reason === 'project_use' && !projectId) throw invalid('projectId', 'required');
+    return { unitCost: item.unitCost };
+  },
+};

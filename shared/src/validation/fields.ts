@@ -1,0 +1,148 @@
+/**
+ * The field types that entities, forms and API bodies are built from. They tidy what people type
+ * (spaces, letter case, Unicode form) but never turn one JSON type into another.
+ */
+import Big from 'big.js';
+import * as yup from 'yup';
+import { isDay } from '../dates';
+import type { Issue } from './issues';
+
+/** A yup message that stays a code, so that each side words it in its own language. */
+export const issue = (code: Issue['code'], limit?: number) => (): Issue => ({ code, limit });
+
+yup.setLocale({
+  mixed: {
+    required: issue('required'),
+    defined: issue('required'),
+    notNull: issue('required'),
+    oneOf: issue('notAChoice'),
+    notType: ({ type }): Issue => ({ code: type === 'number' ? 'notANumber' : 'wrongType' }),
+  },
+  string: { min: ({ min }) => issue('tooShort', min)(), max: ({ max }) => issue('tooLong', max)() },
+  number: {
+    min: ({ min }) => issue('atLeast', min)(),
+    max: ({ max }) => issue('atMost', max)(),
+    moreThan: ({ more }) => issue('moreThan', more)(),
+    lessThan: ({ less }) => issue('lessThan', less)(),
+    integer: issue('notWhole'),
+  },
+  array: { min: ({ min }) => issue('tooFew', min)(), max: ({ max }) => issue('tooMany', max)() },
+});
+
+export const limits = { name: 200, address: 500, notes: 10_000, money: 999_999_999 } as const;
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const EMAIL = /^[^\s@<>(),;:"\\]+@[^\s@<>(),;:"\\.]+(\.[^\s@<>(),;:"\\.]+)+$/;
+/** NUL and halves of surrogate pairs do not survive UTF-8 storage. */
+const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
+
+export const isId = (value: unknown): value is string => typeof value === 'string' && UUID.test(value);
+
+export const isInstant = (value: unknown): value is string =>
+  typeof value === 'string' && INSTANT.test(value) && isDay(value.slice(0, 10)) && !Number.isNaN(Date.parse(value));
+
+export const isPlainObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const asGiven = { coerce: false };
+
+/** Text exactly as typed. */
+export const verbatim = () => yup.string().clone(asGiven);
+
+/** Drops unknown keys up front, because yup takes one named `constructor` or `toString` for a field and throws. */
+export const object = <S extends yup.ObjectShape>(shape: S) =>
+  yup
+    .object(shape)
+    .transform((value: unknown, _given, { fields }) =>
+      isPlainObject(value)
+        ? Object.fromEntries(Object.entries(value).filter(([key]) => Object.hasOwn(fields, key)))
+        : value,
+    );
+
+function tidied(tidy: (text: string) => string | null, fault: Issue['code'], isValid: (text: string) => boolean) {
+  return verbatim()
+    .transform((given: unknown) => (typeof given === 'string' ? tidy(given.trim()) : given))
+    .test(fault, issue(fault), (value) => !value || isValid(value));
+}
+
+const isStorable = (text: string): boolean => !UNSTORABLE.test(text);
+const oneLine = (text: string): string => text.normalize().replace(/\s+/g, ' ');
+
+export const line = (max: number) => tidied(oneLine, 'unreadableText', isStorable).max(max);
+
+/** A line that is `null` when left blank. */
+export const optionalLine = (max: number) =>
+  tidied((text) => oneLine(text) || null, 'unreadableText', isStorable)
+    .max(max)
+    .nullable()
+    .default(null);
+
+export const paragraphs = (max: number = limits.notes) =>
+  tidied((text) => text.normalize().replace(/\r\n?/g, '\n'), 'unreadableText', isStorable).max(max);
+
+export const email = () =>
+  tidied(
+    (text) => text.normalize().toLowerCase() || null,
+    'notAnEmail',
+    (text) => text.length <= 254 && EMAIL.test(text) && isStorable(text),
+  );
+
+export const phone = () => optionalLine(60).test('phone', issue('notAPhone'), (value) => !value || /\d/.test(value));
+
+export const currency = () =>
+  tidied(
+    (text) => text.toUpperCase(),
+    'notACurrency',
+    (text) => /^[A-Z]{3}$/.test(text),
+  );
+
+export const id = () => tidied((text) => text.toLowerCase() || null, 'notAnId', isId);
+export const optionalId = () => id().nullable().default(null);
+
+/** A calendar day as `YYYY-MM-DD`. */
+export const day = () => tidied((text) => text || null, 'notADate', isDay);
+
+/** A moment, stored as ISO 8601 in UTC. */
+export const instant = () =>
+  tidied((text) => (isInstant(text) ? new Date(text).toISOString() : text || null), 'notATime', isInstant);
+
+export const choice = <T extends string>(values: readonly T[]) =>
+  yup
+    .string<T>()
+    .clone(asGiven)
+    .transform((given: unknown) =>
+      typeof given === 'string' ? (values.find((v) => v.toLowerCase() === given.trim().toLowerCase()) ?? given) : given,
+    )
+    .oneOf(values);
+
+export const flag = (initial: boolean) => yup.boolean().clone(asGiven).default(initial);
+
+export const number = (min: number, max: number) => yup.number().clone(asGiven).min(min).max(max);
+
+export const positive = (max: number) => number(0, max).moreThan(0);
+
+export const decimal = (min: number, max: number, places: number) =>
+  number(min, max).test(
+    'places',
+    issue('tooPrecise', places),
+    (value) => !value || !Number.isFinite(value) || Big(value).round(places).eq(value),
+  );
+
+/** A price per unit, which may be finer than a cent. */
+export const price = () => decimal(0, limits.money, 4);
+export const percent = () => decimal(0, 100, 3);
+export const latitude = () => number(-90, 90);
+export const longitude = () => number(-180, 180);
+
+/** An overlong list is cut to one item past the limit, so it is refused without reading the rest. */
+export const list = <T>(item: yup.ISchema<T>, max: number) =>
+  yup
+    .array(item)
+    .transform((value: unknown) => (Array.isArray(value) ? value.slice(0, max + 1) : value))
+    .max(max)
+    .default(() => []);
+
+export const position = { lat: latitude().nullable().default(null), lng: longitude().nullable().default(null) };
+
+export const site = { siteAddress: line(limits.address).default(''), ...position };
