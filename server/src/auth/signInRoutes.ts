@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createCompanySchema,
+  joinCompanySchema,
+  loginSchema,
+  refreshSchema,
+  type Session,
+} from '@sunrafter/shared/accounts/schemas';
+import { Refusal } from '@sunrafter/shared/problems';
+import type { Fields } from '@sunrafter/shared/sync/wire';
+import { check } from '@sunrafter/shared/validation/check';
+import { Router } from 'express';
+import { bodyFields } from '../http/input';
+import type { Services } from '../services';
+import { admit, refuseTakenEmail, unlockAccount } from './accounts';
+import { redeemCode } from './codes';
+import { limitGuesses } from './limits';
+import { hashPassword } from './secrets';
+import { authenticate, endSignIn, refreshSignIn, startSignIn } from './signIns';
+
+export function signInRoutes(services: Services): Router {
+  const { db, writer } = services;
+
+  async function createCompany(body: Fields): Promise<Session> {
+    const { companyName, currency, password, ...person } = check(createCompanySchema, body);
+    const passwordHash = await hashPassword(password);
+    refuseTakenEmail(db, person.email);
+    const companyId = randomUUID();
+    const memberId = writer.transact(companyId, (tx) => {
+      db.run('INSERT INTO company_sequences (company_id) VALUES (?)', companyId);
+      tx.create('company', { name: companyName, currency }, companyId);
+      return admit(db, tx, { ...person, passwordHash }, 'admin');
+    });
+    return startSignIn(services, companyId, memberId);
+  }
+
+  async function joinCompany(body: Fields): Promise<Session> {
+    const { inviteCode, password, ...person } = check(joinCompanySchema, body);
+    const passwordHash = await hashPassword(password);
+    refuseTakenEmail(db, person.email);
+    const { companyId, role } = redeemCode(services, 'invite', person.email, inviteCode);
+    const memberId = writer.transact(companyId!, (tx) => admit(db, tx, { ...person, passwordHash }, role!));
+    return startSignIn(services, companyId!, memberId);
+  }
+
+  return Router()
+    .post('/auth/signup', ...limitGuesses(), async (req, res) => {
+      const body = bodyFields(req);
+      res.status(201).json(await (body.inviteCode == null ? createCompany(body) : joinCompany(body)));
+    })
+    .post('/auth/login', ...limitGuesses(), async (req, res) => {
+      const { email, password } = check(loginSchema, bodyFields(req));
+      const account = await unlockAccount(db, 'email', email, password);
+      if (!account) throw new Refusal('wrong_credentials');
+      res.json(startSignIn(services, account.companyId, account.memberId));
+    })
+    .post('/auth/refresh', (req, res) => {
+      res.json(refreshSignIn(services, check(refreshSchema, bodyFields(req)).refreshToken));
+    })
+    .post('/auth/logout', (req, res) => {
+      endSignIn(db, authenticate(services, req).signInId);
+      res.status(204).end();
+    });
+}
