@@ -1,0 +1,128 @@
+import type { Clock } from '@sunrafter/shared/dates';
+import { Refusal, type Problem } from '@sunrafter/shared/problems';
+import { SERVER_TIME_HEADER } from '@sunrafter/shared/sync/wire';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { ServerAddress } from '../services/device';
+
+const DEFAULT_STALL_MS = 20_000;
+
+/** A longer reply took time to arrive, which would count as a clock error. */
+const TIMELY_REPLY_CHARS = 20_000;
+
+/** A smaller difference between the clocks may be the network's doing. */
+const LATENCY_MS = 2000;
+
+/** No whole answer came from our server: no network, a time-out, a proxy's error page or a captive portal. */
+export class Unreachable extends Error {}
+
+export interface Call extends Pick<AxiosRequestConfig, 'method' | 'data' | 'params'> {
+  url: string;
+  token?: string;
+  signal?: AbortSignal;
+  /** Asks for bytes in place of JSON. */
+  binary?: boolean;
+  /** How long the server is expected to stay silent. */
+  waitMs?: number;
+  onUploadProgress?(fraction: number): void;
+}
+
+export interface Reply<T> {
+  body: T;
+  text: string;
+}
+
+/** The app's one way to the server. A call returns our server's answer, or throws its `Refusal` or `Unreachable`. */
+export class HttpClient implements Clock {
+  /** The server's clock minus the device's. */
+  clockOffsetMs = 0;
+  language = 'en';
+  private readonly axios: AxiosInstance;
+
+  constructor(
+    private readonly server: ServerAddress,
+    private readonly deviceClock: Clock,
+    private readonly onClockSet: (offsetMs: number) => void,
+  ) {
+    this.axios = axios.create({
+      baseURL: server.url,
+      adapter: server.adapter,
+      validateStatus: null,
+      transformResponse: [],
+      maxRedirects: 0,
+    });
+  }
+
+  /** The time by the server's clock, as near as the device knows it. */
+  now(): number {
+    return this.deviceClock.now() + this.clockOffsetMs;
+  }
+
+  async call<T>(call: Call): Promise<Reply<T>> {
+    const { status, headers, data } = await this.send(call);
+    const serverTime = Number(headers[SERVER_TIME_HEADER]);
+    if (!serverTime) throw new Unreachable();
+    if (typeof data !== 'string') {
+      if (status >= 400)
+        throw new Refusal(status === 401 ? 'unauthenticated' : status < 500 ? 'not_found' : 'server_error');
+      return { body: data as T, text: '' };
+    }
+    if (data.length < TIMELY_REPLY_CHARS) this.setClock(serverTime - this.deviceClock.now());
+
+    let body: unknown;
+    try {
+      body = status === 204 ? undefined : JSON.parse(data);
+    } catch (cause) {
+      throw new Unreachable(undefined, { cause });
+    }
+    if (status >= 400) throw Refusal.from((body as { error: Problem }).error);
+    return { body: body as T, text: data };
+  }
+
+  private setClock(offsetMs: number): void {
+    if (Math.abs(offsetMs - this.clockOffsetMs) > LATENCY_MS) this.onClockSet((this.clockOffsetMs = offsetMs));
+  }
+
+  /** The deadline moves with each byte, so a slow link gets its time and a stalled one does not. */
+  private async send({
+    token,
+    signal,
+    binary,
+    waitMs = 0,
+    onUploadProgress,
+    ...config
+  }: Call): Promise<AxiosResponse<unknown>> {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    let deadline: ReturnType<typeof setTimeout> | undefined;
+    const extendDeadline = (): void => {
+      clearTimeout(deadline);
+      if (!controller.signal.aborted) deadline = setTimeout(abort, waitMs + (this.server.stallMs ?? DEFAULT_STALL_MS));
+    };
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+    extendDeadline();
+    try {
+      return await this.axios.request({
+        ...config,
+        signal: controller.signal,
+        responseType: binary ? 'arraybuffer' : 'text',
+        headers: {
+          'Accept-Language': this.language,
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...(config.data instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
+        },
+        onDownloadProgress: extendDeadline,
+        onUploadProgress({ progress = 0 }) {
+          extendDeadline();
+          onUploadProgress?.(progress);
+        },
+      });
+    } catch (cause) {
+      throw new Unreachable(undefined, { cause });
+    } finally {
+      signal?.removeEventListener('abort', abort);
+      abort();
+      clearTimeout(deadline);
+    }
+  }
+}
