@@ -30,7 +30,7 @@ const schema = object({
 });
 
 /** Throws an error that names the bad setting. A blank setting counts as unset. */
-export function readSettings(env: NodeJS.ProcessEnv): Settings {
+export function readSettings(env: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.keys(schema.fields).map((name) => [name, env[name]?.trim() || undefined]));
   const { PORT, HOST, DATA_DIR, SMTP_URL, MAIL_FROM, TRUST_PROXY } = schema.validateSync(given);
   return {

@@ -3,6 +3,7 @@ import { Refusal } from '@sunrafter/shared/problems';
 import type { Role } from '@sunrafter/shared/roles';
 import type { Database } from '../database';
 import type { Reactions, Transaction } from '../records/Writer';
+import type { Services } from '../services';
 import { isPassword } from './secrets';
 import { endSignInsOf } from './signIns';
 
@@ -54,6 +55,19 @@ export function admit(db: Database, tx: Transaction, { name, email, passwordHash
     passwordHash,
   );
   return member.id;
+}
+
+export function foundCompany(
+  { db, writer }: Services,
+  company: { name: string; currency: string },
+  admin: Newcomer,
+): Omit<Account, 'passwordHash'> {
+  const companyId = randomUUID();
+  return writer.transact(companyId, (tx) => {
+    db.run('INSERT INTO company_sequences (company_id) VALUES (?)', companyId);
+    tx.create('company', company, companyId);
+    return { companyId, memberId: admit(db, tx, admin, 'admin') };
+  });
 }
 
 export function setPassword(db: Database, memberId: string, passwordHash: string, keptSignInId?: string): void {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   createCompanySchema,
   joinCompanySchema,
@@ -12,7 +11,7 @@ import { check } from '@sunrafter/shared/validation/check';
 import { Router } from 'express';
 import { bodyFields } from '../http/input';
 import type { Services } from '../services';
-import { admit, refuseTakenEmail, unlockAccount } from './accounts';
+import { admit, foundCompany, refuseTakenEmail, unlockAccount } from './accounts';
 import { redeemCode } from './codes';
 import { limitGuesses } from './limits';
 import { hashPassword } from './secrets';
@@ -25,12 +24,11 @@ export function signInRoutes(services: Services): Router {
     const { companyName, currency, password, ...person } = check(createCompanySchema, body);
     const passwordHash = await hashPassword(password);
     refuseTakenEmail(db, person.email);
-    const companyId = randomUUID();
-    const memberId = writer.transact(companyId, (tx) => {
-      db.run('INSERT INTO company_sequences (company_id) VALUES (?)', companyId);
-      tx.create('company', { name: companyName, currency }, companyId);
-      return admit(db, tx, { ...person, passwordHash }, 'admin');
-    });
+    const { companyId, memberId } = foundCompany(
+      services,
+      { name: companyName, currency },
+      { ...person, passwordHash },
+    );
     return startSignIn(services, companyId, memberId);
   }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { MAX_FILE_BYTES, type FileRecord } from '@sunrafter/shared/entities/fileRecord';
+import { inertType, MAX_FILE_BYTES, type FileRecord } from '@sunrafter/shared/entities/fileRecord';
 import { Refusal } from '@sunrafter/shared/problems';
 import { check, invalid } from '@sunrafter/shared/validation/check';
 import { object, optionalId, optionalLine } from '@sunrafter/shared/validation/fields';
@@ -16,9 +16,6 @@ import type { Dependencies, Services } from '../services';
 import { thumbnailKey } from './FileFolder';
 
 const MAX_THUMBNAIL_BYTES = 256 * 1024;
-
-/** Types that no browser runs as a page. Anything else is served as plain bytes. */
-const INERT_TYPES = /^(image\/(png|jpeg|gif|webp|heic|avif)|application\/pdf)$/;
 
 const formSchema = object({
   id: optionalId(),
@@ -97,7 +94,7 @@ export function fileRoutes(services: Services): Router {
   }
 
   function serve(res: Response, key: string, name: string, mime: string): void {
-    res.attachment(name).type(INERT_TYPES.test(mime) ? mime : 'application/octet-stream');
+    res.attachment(name).type(inertType(mime));
     res.set('Content-Security-Policy', "sandbox; default-src 'none'").sendFile(key, { root: files.root });
   }
 

@@ -6,6 +6,10 @@ import type { Entity, Stored } from './entity';
 
 export const MAX_FILE_BYTES = 25 * 1024 * 1024;
 
+/** The type to hand an upload to a browser as: its own if that can never run as a page, else plain bytes. */
+export const inertType = (mime: string): string =>
+  /^(image\/(png|jpeg|gif|webp|heic|avif)|application\/pdf)$/.test(mime) ? mime : 'application/octet-stream';
+
 export const fileRecordSchema = object({
   ...jobFields,
   customerId: optionalId(),
