@@ -1,0 +1,37 @@
+import { issueTexts } from '@sunrafter/shared/validation/issues';
+import { defineTexts } from '../defineTexts';
+
+export const issues = defineTexts({
+  en: issueTexts,
+  de: {
+    required: 'Bitte ausfüllen.',
+    wrongType: 'Dieser Wert passt hier nicht.',
+    notANumber: 'Geben Sie eine Zahl ein, etwa 12,5.',
+    notWhole: 'Geben Sie eine ganze Zahl ein.',
+    notZero: 'Darf nicht 0 sein.',
+    atLeast: 'Muss mindestens {{limit}} sein.',
+    atMost: 'Darf höchstens {{limit}} sein.',
+    moreThan: 'Muss größer als {{limit}} sein.',
+    lessThan: 'Muss kleiner als {{limit}} sein.',
+    tooPrecise: 'Höchstens {{limit}} Nachkommastellen.',
+    tooShort: 'Mindestens {{limit}} Zeichen.',
+    tooLong: 'Höchstens {{limit}} Zeichen.',
+    tooFew: 'Fügen Sie mindestens {{limit}} hinzu.',
+    tooMany: 'Höchstens {{limit}} sind erlaubt.',
+    duplicate: 'Derselbe Eintrag kommt doppelt vor.',
+    unreadableText: 'Der Text enthält Zeichen, die sich nicht speichern lassen.',
+    notAChoice: 'Wählen Sie eine der Möglichkeiten.',
+    notAnEmail: 'Geben Sie eine E-Mail-Adresse ein, etwa name@example.com.',
+    notAPhone: 'Geben Sie eine Telefonnummer ein, etwa +49 761 555020.',
+    notACurrency: 'Geben Sie einen Währungscode aus drei Buchstaben ein, etwa EUR.',
+    notADate: 'Geben Sie ein gültiges Datum ein.',
+    notATime: 'Geben Sie Datum und Uhrzeit ein.',
+    notAnId: 'Diese Kennung ist ungültig.',
+    beforeStart: 'Darf nicht vor dem Startdatum liegen.',
+    unknownField: 'Dieses Feld gibt es nicht.',
+    unknownRecord: 'Der Server kennt diesen Eintrag nicht.',
+    taken: 'Das wird bereits verwendet.',
+    mismatch: 'Das stimmt nicht überein.',
+    fixed: 'Das lässt sich nachträglich nicht ändern.',
+  },
+});
