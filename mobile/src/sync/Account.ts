@@ -38,7 +38,7 @@ export class Account {
   engine?: SyncEngine;
   private readonly shelf: Shelf;
   private readonly switching = new Mutex();
-  private readonly unfollow: () => void;
+  private unfollow?: () => void;
 
   constructor(
     private readonly device: Device,
@@ -52,11 +52,11 @@ export class Account {
       device.clock,
       (offsetMs) => void this.shelf.writeValue('clock-offset', offsetMs).catch(ignore),
     );
-    this.unfollow = this.shelf.onAnnounce((keys) => void (keys.includes(SESSION) && this.followStoredSession()));
   }
 
   /** Picks up where the device left off, without the network. */
   async open(): Promise<void> {
+    this.unfollow ??= this.shelf.onAnnounce((keys) => void (keys.includes(SESSION) && this.followStoredSession()));
     this.http.clockOffsetMs = (await this.shelf.readValue('clock-offset', number())) ?? 0;
     await this.followStoredSession();
   }
@@ -81,8 +81,10 @@ export class Account {
   }
 
   close(): void {
-    this.unfollow();
+    this.store.dispatch(accountChanged({ phase: 'starting' }));
+    this.unfollow?.();
     this.engine?.close();
+    this.unfollow = this.engine = undefined;
   }
 
   private storedSession(): Promise<Session | undefined> {

@@ -82,6 +82,17 @@ export class Editor {
     });
   }
 
+  /** Why these edits could not be saved as things stand, if there is a reason. */
+  refusalOf(...edits: Edit[]): Refusal | undefined {
+    try {
+      this.toChanges(edits);
+      return undefined;
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  }
+
   /** Queues refused changes again, perhaps mended, as new ones. */
   async resend(refused: readonly PendingChange[]): Promise<void> {
     await this.save(...refused.map(({ entity, recordId, op, payload }) => ({ entity, recordId, op, payload })));

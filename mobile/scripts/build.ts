@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { generateSW } from 'workbox-build';
+import { expo } from './expo';
+
+const project = join(__dirname, '..');
+const web = join(project, 'dist', 'web');
+
+async function exportBundles(folder: string, platforms: string[], ...options: string[]): Promise<void> {
+  const args = [
+    'export',
+    '--output-dir',
+    folder,
+    ...platforms.flatMap((platform) => ['--platform', platform]),
+    ...options,
+  ];
+  const [code] = (await once(expo(project, args), 'exit')) as [number | null];
+  if (code !== 0) throw new Error(`The export for ${platforms.join(' and ')} failed.`);
+}
+
+/** A new release waits until the old one's tabs have closed, so that no tab ever mixes the files of two. */
+const writeServiceWorker = (): Promise<unknown> =>
+  generateSW({
+    globDirectory: web,
+    globPatterns: ['**/*.{html,js,css,json,ttf,png,ico}'],
+    globIgnores: [],
+    swDest: join(web, 'worker.js'),
+    navigateFallback: 'index.html',
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+
+async function build(): Promise<void> {
+  await exportBundles(web, ['web']);
+  await writeServiceWorker();
+  await exportBundles(join(project, 'dist', 'phone'), ['ios', 'android'], '--no-bytecode');
+}
+
+void build();

@@ -1,0 +1,3 @@
+import type { NotificationServices } from '../../services/notifications';
+
+export const notificationServices: NotificationServices = {};

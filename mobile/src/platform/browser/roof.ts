@@ -1,0 +1,3 @@
+import type { RoofServices } from '../../services/roof';
+
+export const roofServices: RoofServices = {};

@@ -1,0 +1,24 @@
+import NetInfo from '@react-native-community/netinfo';
+import { languages } from '@sunrafter/shared/text/languages';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { version } from '../../package.json';
+import type { Services } from '../services/Services';
+
+/** The adapters whose libraries serve phones and browsers alike. */
+export function commonServices(): Pick<Services, 'clock' | 'newId' | 'version' | 'deviceSettings' | 'onNetworkHint'> {
+  // Left on, NetInfo asks a Google address whether the internet is there. Our own calls tell us that.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const locales = getLocales();
+  const [language] = locales.flatMap(({ languageCode }) => languages.filter((known) => known === languageCode));
+  return {
+    version,
+    clock: Date,
+    newId: randomUUID,
+    deviceSettings: {
+      language: language ?? 'en',
+      units: locales[0].measurementSystem === 'us' ? 'imperial' : 'metric',
+    },
+    onNetworkHint: (listener) => NetInfo.addEventListener(listener),
+  };
+}

@@ -1,0 +1,7 @@
+import type { Screens } from '../../navigation/routes';
+
+export type SettingsRoutes = {
+  Settings: undefined;
+};
+
+export const settingsScreens: Screens<SettingsRoutes> = {};
