@@ -2,6 +2,7 @@ import type { Language } from '@sunrafter/shared/text/languages';
 import { ensure } from '@sunrafter/shared/memoize';
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
+import type { Measure } from './lengths';
 
 /** A `YYYY-MM-DD` day, an ISO moment or milliseconds. Days are read as local, so they never shift. */
 type When = string | number;
@@ -13,6 +14,8 @@ export interface Format {
   fixed(value: number, places: number): string;
   /** As a field shows it: ungrouped, so that it reads back as the same number. */
   typed(value: number): string;
+  /** A stored length or area in the given unit. */
+  measure(value: number, measure: Measure, places?: number): string;
   /** `value` runs from 0 to 100. */
   percent(value: number, places?: number): string;
   /** With cents, and the finer digits of a unit price. */
@@ -62,6 +65,7 @@ export function createFormat(language: Language, currency: string): Format {
     number: (value, places = 3) => number(value, 0, places),
     fixed: (value, places) => number(value, places, places),
     typed: (value) => String(value).replace('.', number(0.5, 1, 1).charAt(1)),
+    measure: (value, { unit, scale }, places = 2) => `${number(value / scale, 0, places)}\u00a0${unit}`,
     percent: (value, places = 0) => number(value / 100, 0, places, 'percent'),
     money: (amount) => number(amount, 2, 4, 'currency'),
     wholeMoney: (amount) => number(amount, 0, 0, 'currency'),

@@ -53,6 +53,12 @@ export const common = defineTexts({
       refused: 'The server refused this',
       review: 'Review in Sync',
     },
+    job: {
+      title: 'Which job is this for?',
+      none: 'No open request or project',
+      noneHint: 'Log the request first. What you entered here will wait for you.',
+      add: 'New request',
+    },
     crash: { title: 'Sunrafter ran into a problem', message: 'What you saved is still on this device.' },
     tabs: {
       label: 'Main',
@@ -114,6 +120,12 @@ export const common = defineTexts({
       message: 'Der Eintrag wurde gelöscht oder ist noch nicht auf diesem Gerät.',
       refused: 'Vom Server abgelehnt',
       review: 'Im Abgleich prüfen',
+    },
+    job: {
+      title: 'Für welchen Auftrag?',
+      none: 'Keine offene Anfrage, kein Projekt',
+      noneHint: 'Erfassen Sie zuerst die Anfrage. Ihre Eingaben hier bleiben erhalten.',
+      add: 'Neue Anfrage',
     },
     crash: {
       title: 'In Sunrafter ist ein Problem aufgetreten',
