@@ -81,6 +81,10 @@ const frozenFields = [...printedFields, 'calcResultId', 'roofDesignId', 'request
 export const quoteNumber = (year: number, code: string, count: number): string =>
   `Q-${year}-${code}-${String(count).padStart(3, '0')}`;
 
+/** Whether a sent quote has gone unanswered past its last valid day. */
+export const isExpired = ({ status, validUntil }: Pick<Quote, 'status' | 'validUntil'>, today: string): boolean =>
+  status === 'sent' && validUntil !== null && validUntil < today;
+
 export const quote: Entity<Quote> = {
   path: 'quotes',
   schema: quoteSchema,
