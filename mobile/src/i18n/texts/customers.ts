@@ -13,7 +13,9 @@ export const customers = defineTexts({
     empty: {
       title: 'No customers yet',
       message: 'Everyone you talk to goes here, with their calls, quotes and projects.',
+      addFirst: 'Add the first one under Customers.',
     },
+    actions: { call: 'Call', write: 'Email', navigate: 'Directions', noApp: 'This device has no app for that.' },
   },
   de: {
     add: 'Kunde anlegen',
@@ -27,6 +29,13 @@ export const customers = defineTexts({
     empty: {
       title: 'Noch keine Kunden',
       message: 'Hier stehen alle, mit denen Sie sprechen, samt Anrufen, Angeboten und Projekten.',
+      addFirst: 'Legen Sie den ersten unter „Kunden“ an.',
+    },
+    actions: {
+      call: 'Anrufen',
+      write: 'E-Mail',
+      navigate: 'Route',
+      noApp: 'Auf diesem Gerät gibt es dafür keine App.',
     },
   },
 });
