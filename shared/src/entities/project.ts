@@ -30,6 +30,10 @@ export type Project = Stored<typeof projectSchema>;
 
 export const isActiveProject = ({ stage }: Project): boolean => stage !== 'done' && stage !== 'cancelled';
 
+/** Whether work goes on past the target date. */
+export const isLateProject = (record: Project, today: string): boolean =>
+  isActiveProject(record) && record.targetDate !== null && record.targetDate < today;
+
 export const project: Entity<Project> = {
   path: 'projects',
   schema: projectSchema,

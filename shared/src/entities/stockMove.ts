@@ -1,4 +1,3 @@
-import { sumOf } from '../finance/money';
 import { Refusal } from '../problems';
 import { everyone, nobody } from '../roles';
 import { invalid } from '../validation/check';
@@ -23,9 +22,12 @@ export const stockMoveSchema = object({
 
 export type StockMove = Stored<typeof stockMoveSchema>;
 
+/** Quantities have three decimals at most, so they add up exactly as whole thousandths. */
+export const addQuantities = (a: number, b: number): number => (Math.round(a * 1000) + Math.round(b * 1000)) / 1000;
+
 /** An item's quantity is the sum of its moves, and is stored nowhere. */
 export const quantityOf = (moves: readonly { delta: number }[]): number =>
-  sumOf(moves, ({ delta }) => delta).toNumber();
+  moves.reduce((qty, { delta }) => addQuantities(qty, delta), 0);
 
 export const stockMove: Entity<StockMove> = {
   path: 'stock-moves',

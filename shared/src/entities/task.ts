@@ -20,7 +20,7 @@ import type { Entity, Stored } from './entity';
 
 export const taskStatuses = ['todo', 'doing', 'done'] as const;
 
-const checklistItemSchema = object({ id: line(64).required(), text: line(500).required(), done: flag(false) });
+export const checklistItemSchema = object({ id: line(64).required(), text: line(500).required(), done: flag(false) });
 export type ChecklistItem = InferType<typeof checklistItemSchema>;
 
 /** An outside program may send items without ids. Their place in the list then names them. */
@@ -46,9 +46,15 @@ export const taskSchema = object({
 
 export type Task = Stored<typeof taskSchema>;
 
+export const isOpenTask = ({ status }: Task): boolean => status !== 'done';
+
 /** Done tasks as a share of all, from 0 to 100. */
 export const progressOf = (tasks: readonly Task[]): number =>
   tasks.length && (tasks.filter(({ status }) => status === 'done').length * 100) / tasks.length;
+
+/** Progress in whole percent. It is 100 only when no task is open. */
+export const wholeProgressOf = (tasks: readonly Task[]): number =>
+  Math.min(Math.round(progressOf(tasks)), tasks.some(isOpenTask) ? 99 : 100);
 
 export const isOverdue = ({ status, dueDate }: Task, today: string): boolean =>
   status !== 'done' && dueDate !== null && dueDate < today;
