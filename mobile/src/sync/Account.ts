@@ -12,7 +12,7 @@ import type { AppStore } from '../store/createStore';
 import { syncActions } from '../store/syncSlice';
 import { Queue } from './Queue';
 import { ignore, Shelf, StorageFull } from './Shelf';
-import { SyncEngine } from './SyncEngine';
+import { SyncEngine, type Kept } from './SyncEngine';
 
 const SESSION = 'session';
 
@@ -62,16 +62,19 @@ export class Account {
   }
 
   async signIn(url: SignInPath, data: object): Promise<void> {
-    const { body } = await this.http.call<Session>({ method: 'post', url, data });
-    await this.replaceSession(body).catch((cause: unknown) => {
+    await this.enter((await this.http.call<Session>({ method: 'post', url, data })).body);
+  }
+
+  async enter(session: Session): Promise<void> {
+    await this.replaceSession(session).catch((cause: unknown) => {
       throw new StorageFull(undefined, { cause });
     });
   }
 
-  /** Works offline too. Unsent work stays on the device for this member's next sign-in. */
-  async signOut(): Promise<void> {
+  /** Works offline too. Unsent work stays on the device for this member's next sign-in, unless there will be none. */
+  async signOut({ eraseUnsent = false } = {}): Promise<void> {
     const session = await this.storedSession();
-    await this.leave(null);
+    await this.leave(null, eraseUnsent ? 'nothing' : 'unsent');
     if (session) void this.revoke(session).catch(ignore);
   }
 
@@ -98,17 +101,17 @@ export class Account {
   }
 
   /** The records go before the session does, so that a crash in between leaves none behind unowned. */
-  private async leave(ending: Omit<Ending, 'unsent'> | null): Promise<void> {
-    await this.switching.runExclusive(() => this.closeEngine({ keepSent: ending?.reason === 'expired' }));
+  private async leave(ending: Omit<Ending, 'unsent'> | null, keep: Kept): Promise<void> {
+    await this.switching.runExclusive(() => this.closeEngine(keep));
     await this.replaceSession(ending);
   }
 
-  private async closeEngine(options: { keepSent: boolean }): Promise<void> {
+  private async closeEngine(keep: Kept): Promise<void> {
     const { engine } = this;
     if (!engine) return;
     this.store.dispatch(accountChanged({ phase: 'starting' }));
     this.engine = undefined;
-    await engine.wipe(options).catch(ignore);
+    await engine.wipe(keep).catch(ignore);
     this.store.dispatch(syncActions.closed());
   }
 
@@ -117,7 +120,7 @@ export class Account {
       try {
         const session = await this.storedSession();
         if (session && session.member.id === this.engine?.api.session.member.id) return;
-        await this.closeEngine({ keepSent: true });
+        await this.closeEngine('all');
         if (session) await this.openEngine(session);
         else this.store.dispatch(accountChanged({ phase: 'signedOut', ending: await this.storedEnding() }));
       } catch {
@@ -155,11 +158,11 @@ export class Account {
       });
     } catch (error) {
       if (isSignedOut(error) && this.engine === engine) {
-        await this.leave({
-          reason: error.code === 'member_removed' ? 'removed' : 'expired',
-          memberId: member.id,
-          email: member.email ?? '',
-        });
+        const reason = error.code === 'member_removed' ? 'removed' : 'expired';
+        await this.leave(
+          { reason, memberId: member.id, email: member.email ?? '' },
+          reason === 'removed' ? 'unsent' : 'all',
+        );
       }
       throw error;
     }

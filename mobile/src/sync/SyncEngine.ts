@@ -26,6 +26,9 @@ const LONG_POLL_SECONDS = 25;
 /** How long a change that the server took is kept, in case a restore undoes it. */
 const KEEP_SENT_MS = 7 * DAY_MS;
 
+/** Which of the member's changes stay on the device when their sign-in ends. */
+export type Kept = 'all' | 'unsent' | 'nothing';
+
 const isNewEpoch = (error: unknown): boolean => error instanceof Refusal && error.code === 'new_epoch';
 
 /** Keeps one member's records on this device in step with the server. */
@@ -130,13 +133,13 @@ export class SyncEngine {
     this.longPoll.abort();
   }
 
-  /** Closes, and removes the company's records from the device. Work that the server does not have stays. */
-  async wipe({ keepSent }: { keepSent: boolean }): Promise<void> {
-    const { cache, queue } = this.context;
-    const sent = keepSent ? [] : this.sentChanges();
+  /** Closes, and removes the company's records from the device. */
+  async wipe(keep: Kept): Promise<void> {
+    const { cache, queue, state } = this.context;
+    const dropped = { all: [], unsent: this.sentChanges(), nothing: state().queue }[keep];
     this.close();
     await cache.clear();
-    await queue.remove(sent);
+    await queue.remove(dropped);
     await this.sweepFiles(() => false);
   }
 
