@@ -4,6 +4,7 @@ export { calculator } from './calculator';
 export { common } from './common';
 export { customers } from './customers';
 export { dashboard } from './dashboard';
+export { fields } from './fields';
 export { files } from './files';
 export { issues } from './issues';
 export { ledger } from './ledger';
