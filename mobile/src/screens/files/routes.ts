@@ -1,7 +1,9 @@
 import type { Screens } from '../../navigation/routes';
+import type { OwnerKind } from './useFiles';
 
 export type FileRoutes = {
-  File: { id: string };
+  /** A file can belong to both a request and its project. `of` says whose photos to leaf through. */
+  File: { id: string; of?: OwnerKind };
 };
 
 export const fileScreens: Screens<FileRoutes> = {};
