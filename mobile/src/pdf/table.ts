@@ -1,0 +1,59 @@
+import { grid, ruled, type Align } from './blocks';
+import { html, type Html, type Part } from './html';
+import { ink, type } from './paper';
+
+export interface TableColumn {
+  /** With no label on any column, the table has no header. */
+  label?: string;
+  /** A percentage. */
+  width: number;
+  align?: Align;
+  isMuted?: boolean;
+}
+
+const rowStyles = {
+  header: `font-size:${type.fine}pt;font-weight:700;color:${ink.muted};${ruled('bottom', ink.navy)}`,
+  plain: ruled('bottom', ink.hairline),
+  marked: `font-weight:700;background-color:${ink.glow}`,
+  total: `font-weight:700;color:${ink.white};background-color:${ink.navy}`,
+};
+
+export interface TableRow {
+  cells: readonly Part[];
+  look?: keyof typeof rowStyles;
+}
+
+/** Its header repeats on every page, and no row is split between two. `pad` is the room above and below a row's text. */
+export function table(columns: readonly TableColumn[], rows: readonly TableRow[], pad = 4.5): Html {
+  const cellStyles = columns.map(
+    ({ align = 'left', isMuted }) => `padding:${pad}pt 6pt;text-align:${align}${isMuted ? `;color:${ink.muted}` : ''}`,
+  );
+  const row = ({ cells, look = 'plain' }: TableRow): Html =>
+    html`<tr>
+      ${cellStyles.map((style, index) => html`<td style="${style};${rowStyles[look]}">${cells[index]}</td>`)}
+    </tr>`;
+  const labels = columns.map(({ label }) => label);
+  return grid(
+    columns.map(({ width }) => width),
+    [
+      labels.some(Boolean) &&
+        html`<thead>
+          ${row({ cells: labels, look: 'header' })}
+        </thead>`,
+      html`<tbody>
+        ${rows.map(row)}
+      </tbody>`,
+    ],
+  );
+}
+
+/** Labels with their values. */
+export const facts = (all: readonly (readonly [label: string, value: string])[], label?: string): Html =>
+  table(
+    [
+      { label, width: 56, isMuted: true },
+      { width: 44, align: 'right' },
+    ],
+    all.map((cells) => ({ cells })),
+    3,
+  );

@@ -1,3 +1,0 @@
-import type { DocumentServices } from '../../services/documents';
-
-export const documentServices: DocumentServices = {};
