@@ -21,6 +21,13 @@ export const auth = defineTexts({
     expired_one: 'Your sign-in has ended. {{count}} unsent change is kept on this device, and syncs once you sign in.',
     expired_other:
       'Your sign-in has ended. {{count}} unsent changes are kept on this device, and sync once you sign in.',
+    removed: {
+      title: 'You are no longer a member',
+      message: 'Your access to this company has ended, and its records were cleared from this device.',
+      unsent_one: '{{count}} change of yours was never sent. Share it now, so that a colleague can enter it.',
+      unsent_other: '{{count}} changes of yours were never sent. Share them now, so that a colleague can enter them.',
+      dismiss: 'Back to sign-in',
+    },
     create: {
       title: 'Create a company',
       subtitle: 'You become its Admin',
@@ -71,6 +78,14 @@ export const auth = defineTexts({
       'Ihre Anmeldung ist abgelaufen. {{count}} nicht gesendete Änderung bleibt auf diesem Gerät und wird nach dem Anmelden abgeglichen.',
     expired_other:
       'Ihre Anmeldung ist abgelaufen. {{count}} nicht gesendete Änderungen bleiben auf diesem Gerät und werden nach dem Anmelden abgeglichen.',
+    removed: {
+      title: 'Sie sind kein Mitglied mehr',
+      message: 'Ihr Zugang zu dieser Firma wurde beendet, und deren Daten wurden von diesem Gerät entfernt.',
+      unsent_one: '{{count}} Änderung von Ihnen wurde nie gesendet. Teilen Sie sie jetzt, damit jemand sie nachträgt.',
+      unsent_other:
+        '{{count}} Änderungen von Ihnen wurden nie gesendet. Teilen Sie sie jetzt, damit jemand sie nachträgt.',
+      dismiss: 'Zur Anmeldung',
+    },
     create: {
       title: 'Firma anlegen',
       subtitle: 'Sie werden ihr Admin',

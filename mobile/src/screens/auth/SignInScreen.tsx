@@ -23,6 +23,7 @@ import { radius, space } from '../../theme/tokens';
 import { useIsDesktop, useTheme } from '../../theme/useTheme';
 import { Hero } from './Brand';
 import { EmailField } from './fields';
+import { Removed } from './Removed';
 import type { AuthProps } from './routes';
 
 type Props = Pick<AuthProps<'SignIn'>, 'navigation'>;
@@ -93,7 +94,11 @@ export function SignInScreen({ navigation }: Props): ReactElement {
           style={[styles.panel, !isDesktop && styles.overHero, { paddingBottom: bottom }]}
         >
           <Stack gap={isDesktop ? 'xl' : 'lg'} style={styles.content}>
-            <SignInForm navigation={navigation} expired={ending} />
+            {ending?.reason === 'removed' ? (
+              <Removed ending={ending} />
+            ) : (
+              <SignInForm navigation={navigation} expired={ending} />
+            )}
           </Stack>
         </LinearGradient>
       </ScrollView>
