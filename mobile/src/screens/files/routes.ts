@@ -1,4 +1,5 @@
 import type { Screens } from '../../navigation/routes';
+import { FileScreen } from './FileScreen';
 import type { OwnerKind } from './useFiles';
 
 export type FileRoutes = {
@@ -6,4 +7,6 @@ export type FileRoutes = {
   File: { id: string; of?: OwnerKind };
 };
 
-export const fileScreens: Screens<FileRoutes> = {};
+export const fileScreens: Screens<FileRoutes> = {
+  File: { component: FileScreen, path: 'files/:id' },
+};
