@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '../../mobile/src/createApp';
 import { browserServices } from '../../mobile/src/platform/browser/browserServices';
+import { standIns } from './standIns';
 
-registerRootComponent(
-  createApp(browserServices(`http://${location.hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`)),
-);
+const serverUrl = `http://${location.hostname}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`;
+
+registerRootComponent(createApp({ ...browserServices(serverUrl), ...standIns }));

@@ -6,7 +6,7 @@ export const notifications = defineTexts({
     title: 'Notifications',
     bell: 'Notifications, {{unread}} unread',
     unread: 'Unread',
-    unreadCount: '{{unread}} unread',
+    several: '{{total}} new notifications',
     markAllRead: 'Mark all as read',
     denied: 'Alerts are turned off on this phone. Notifications still arrive here.',
     empty: {
@@ -25,7 +25,7 @@ export const notifications = defineTexts({
     title: 'Mitteilungen',
     bell: 'Mitteilungen, {{unread}} ungelesen',
     unread: 'Ungelesen',
-    unreadCount: '{{unread}} ungelesen',
+    several: '{{total}} neue Mitteilungen',
     markAllRead: 'Alle als gelesen markieren',
     denied: 'Hinweise sind auf diesem Telefon ausgeschaltet. Mitteilungen kommen hier trotzdem an.',
     empty: {
