@@ -6,11 +6,8 @@ import type { ServerAddress } from '../services/device';
 
 const DEFAULT_STALL_MS = 20_000;
 
-/** A longer reply took time to arrive, which would count as a clock error. */
-const TIMELY_REPLY_CHARS = 20_000;
-
-/** A smaller difference between the clocks may be the network's doing. */
-const LATENCY_MS = 2000;
+/** A smaller correction of the clock is not worth storing. */
+const CLOCK_TOLERANCE_MS = 1000;
 
 /** No whole answer came from our server: no network, a time-out, a proxy's error page or a captive portal. */
 export class Unreachable extends Error {}
@@ -58,15 +55,16 @@ export class HttpClient implements Clock {
   }
 
   async call<T>(call: Call): Promise<Reply<T>> {
+    const sentAt = this.deviceClock.now();
     const { status, headers, data } = await this.send(call);
     const serverTime = Number(headers[SERVER_TIME_HEADER]);
     if (!serverTime) throw new Unreachable();
+    this.correctClock(serverTime, sentAt);
     if (typeof data !== 'string') {
       if (status >= 400)
         throw new Refusal(status === 401 ? 'unauthenticated' : status < 500 ? 'not_found' : 'server_error');
       return { body: data as T, text: '' };
     }
-    if (data.length < TIMELY_REPLY_CHARS) this.setClock(serverTime - this.deviceClock.now());
 
     let body: unknown;
     try {
@@ -78,8 +76,10 @@ export class HttpClient implements Clock {
     return { body: body as T, text: data };
   }
 
-  private setClock(offsetMs: number): void {
-    if (Math.abs(offsetMs - this.clockOffsetMs) > LATENCY_MS) this.onClockSet((this.clockOffsetMs = offsetMs));
+  /** The server's time lies somewhere between call and reply, which are hours apart if the app slept meanwhile. */
+  private correctClock(serverTime: number, sentAt: number): void {
+    const offsetMs = Math.max(serverTime - this.deviceClock.now(), Math.min(this.clockOffsetMs, serverTime - sentAt));
+    if (Math.abs(offsetMs - this.clockOffsetMs) > CLOCK_TOLERANCE_MS) this.onClockSet((this.clockOffsetMs = offsetMs));
   }
 
   /** The deadline moves with each byte, so a slow link gets its time and a stalled one does not. */

@@ -21,6 +21,8 @@ interface Props<T> {
   /** Stands for the search and filters. When it changes, the list returns to its top. */
   filterKey?: string;
   gap?: Space;
+  /** Scrolls away with the list. */
+  header?: ReactElement | false;
 }
 
 /** A virtualised list of any length, with pull to refresh. It belongs in a `<Screen scrolls={false}>`. */
@@ -29,6 +31,7 @@ export function RecordList<T extends { id: string }>({
   renderItem,
   empty,
   filterKey,
+  header,
   gap = 'md',
 }: Props<T>): ReactElement {
   const { t } = useTranslation();
@@ -56,6 +59,7 @@ export function RecordList<T extends { id: string }>({
       data={data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <Column style={{ paddingBottom: space[gap] }}>{renderItem(item)}</Column>}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListEmptyComponent={<Column>{placeholder}</Column>}
       onEndReached={() => limit < items.length && setLimit(limit * 2)}
       onEndReachedThreshold={3}
@@ -68,4 +72,4 @@ export function RecordList<T extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({ content: { paddingVertical: space.sm }, header: { paddingBottom: space.md } });

@@ -13,15 +13,23 @@ interface Props<T> {
   renderItem(item: T): ReactElement;
   /** The items are cards of their own, not rows of one card. */
   asCards?: boolean;
+  /** How many items show at first. */
+  first?: number;
   /** Rows after the items, such as an `AddRow`. */
   children?: ReactNode;
 }
 
 /** A list inside a scrolling screen. It starts with a few items, so the screen opens at once however many there are. */
-export function ShortList<T extends { id: string }>({ items, renderItem, asCards, children }: Props<T>): ReactElement {
+export function ShortList<T extends { id: string }>({
+  items,
+  renderItem,
+  asCards,
+  first = STEP,
+  children,
+}: Props<T>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [limit, setLimit] = useState(STEP);
+  const [limit, setLimit] = useState(first);
   const Frame = asCards ? Stack : CardList;
   return (
     <Frame>

@@ -28,6 +28,8 @@ export interface Format {
   longDay(when: When): string;
   /** `January` */
   month(when: When): string;
+  /** `January 2027` */
+  monthAndYear(when: When): string;
   /** `Jan 27` */
   shortMonth(when: When): string;
   /** `14:30` */
@@ -74,6 +76,7 @@ export function createFormat(language: Language, currency: string): Format {
       date(when, dayjs(when).isSame(dayjs(), 'year') ? dayPatterns[language] : `${dayPatterns[language]} YYYY`),
     longDay: (when) => date(when, `${dayPatterns[language]}M YYYY`),
     month: (when) => date(when, 'MMMM'),
+    monthAndYear: (when) => date(when, 'MMMM YYYY'),
     shortMonth: (when) => date(when, 'MMM YY'),
     time: (when) => date(when, 'HH:mm'),
   };

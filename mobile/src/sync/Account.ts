@@ -73,8 +73,11 @@ export class Account {
 
   /** Works offline too. Unsent work stays on the device for this member's next sign-in, unless there will be none. */
   async signOut({ eraseUnsent = false } = {}): Promise<void> {
+    await this.switching.runExclusive(() => this.closeEngine('unsent'));
     const session = await this.storedSession();
-    await this.leave(null, eraseUnsent ? 'nothing' : 'unsent');
+    const memberId = session?.member.id ?? (await this.shelf.readValue(SESSION, endingSchema))?.memberId;
+    if (eraseUnsent && memberId) await this.shelf.shelf(memberId).clear();
+    await this.replaceSession(null);
     if (session) void this.revoke(session).catch(ignore);
   }
 
@@ -101,8 +104,8 @@ export class Account {
   }
 
   /** The records go before the session does, so that a crash in between leaves none behind unowned. */
-  private async leave(ending: Omit<Ending, 'unsent'> | null, keep: Kept): Promise<void> {
-    await this.switching.runExclusive(() => this.closeEngine(keep));
+  private async leave(ending: Omit<Ending, 'unsent'>): Promise<void> {
+    await this.switching.runExclusive(() => this.closeEngine(ending.reason === 'removed' ? 'unsent' : 'all'));
     await this.replaceSession(ending);
   }
 
@@ -159,10 +162,7 @@ export class Account {
     } catch (error) {
       if (isSignedOut(error) && this.engine === engine) {
         const reason = error.code === 'member_removed' ? 'removed' : 'expired';
-        await this.leave(
-          { reason, memberId: member.id, email: member.email ?? '' },
-          reason === 'removed' ? 'unsent' : 'all',
-        );
+        await this.leave({ reason, memberId: member.id, email: member.email ?? '' });
       }
       throw error;
     }

@@ -50,6 +50,10 @@ export class Shelf {
     if (keys.length) await this.device.storage.multiRemove(this.full(keys));
   }
 
+  async clear(): Promise<void> {
+    await this.remove(await this.keys());
+  }
+
   /** Runs while no other tab holds this shelf. */
   exclusive<T>(work: () => Promise<T>): Promise<T> {
     return this.device.tabs.exclusive(this.prefix, work);

@@ -27,7 +27,7 @@ const LONG_POLL_SECONDS = 25;
 const KEEP_SENT_MS = 7 * DAY_MS;
 
 /** Which of the member's changes stay on the device when their sign-in ends. */
-export type Kept = 'all' | 'unsent' | 'nothing';
+export type Kept = 'all' | 'unsent';
 
 const isNewEpoch = (error: unknown): boolean => error instanceof Refusal && error.code === 'new_epoch';
 
@@ -135,8 +135,8 @@ export class SyncEngine {
 
   /** Closes, and removes the company's records from the device. */
   async wipe(keep: Kept): Promise<void> {
-    const { cache, queue, state } = this.context;
-    const dropped = { all: [], unsent: this.sentChanges(), nothing: state().queue }[keep];
+    const { cache, queue } = this.context;
+    const dropped = keep === 'unsent' ? this.sentChanges() : [];
     this.close();
     await cache.clear();
     await queue.remove(dropped);
