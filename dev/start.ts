@@ -8,6 +8,7 @@ import { SERVER_TIME_HEADER } from '@sunrafter/shared/sync/wire';
 import cors from 'cors';
 import express from 'express';
 import { pino } from 'pino';
+import { buildScene } from '../mobile/scripts/buildScene';
 import { expo } from '../mobile/scripts/expo';
 import { createServer } from '../server/src/createServer';
 import { Database } from '../server/src/database';
@@ -54,6 +55,7 @@ ${Object.entries(logins)
   .join('\n')}
 `);
 
+await buildScene();
 const metro = expo(here('app'), ['start', '--port', APP_PORT, lan ? '--lan' : '--localhost'], {
   EXPO_PUBLIC_DEV_SERVER_PORT: String(listener.port),
   NODE_OPTIONS: '--dns-result-order=ipv4first',

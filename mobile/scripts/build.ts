@@ -1,6 +1,8 @@
 import { once } from 'node:events';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
+import { buildScene } from './buildScene';
 import { expo } from './expo';
 
 const project = join(__dirname, '..');
@@ -16,6 +18,14 @@ async function exportBundles(folder: string, platforms: string[], ...options: st
   ];
   const [code] = (await once(expo(project, args), 'exit')) as [number | null];
   if (code !== 0) throw new Error(`The export for ${platforms.join(' and ')} failed.`);
+}
+
+/** The 3D page's frame inherits the app's content policy, so that policy has to name the page's script. */
+async function allowScript(hash: string): Promise<void> {
+  const file = join(web, 'index.html');
+  const [page, policy] = [await readFile(file, 'utf8'), "script-src 'self'"];
+  if (!page.includes(policy)) throw new Error(`${file} has no ${policy} to add the 3D page's script to.`);
+  await writeFile(file, page.replace(policy, `${policy} ${hash}`));
 }
 
 /** A new release waits until the old one's tabs have closed, so that no tab ever mixes the files of two. */
@@ -34,7 +44,9 @@ const writeServiceWorker = (): Promise<unknown> =>
   });
 
 async function build(): Promise<void> {
+  const sceneHash = await buildScene();
   await exportBundles(web, ['web']);
+  await allowScript(sceneHash);
   await writeServiceWorker();
   await exportBundles(join(project, 'dist', 'phone'), ['ios', 'android'], '--no-bytecode');
 }

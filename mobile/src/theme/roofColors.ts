@@ -11,6 +11,7 @@ export const roofColors = {
   setback: '#FDBA8C',
   ground: '#17305A',
   shadow: '#0B1A36',
+  sunPath: '#C9B27C',
   night: '#0A1628',
   daySky: ['#3A6099', '#1A2C50'],
   nightSky: ['#070F1F', '#0F1C38'],

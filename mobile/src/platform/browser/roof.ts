@@ -1,3 +1,5 @@
 import type { RoofServices } from '../../services/roof';
+import { locate } from '../locate';
+import { WebPage } from './WebPage';
 
-export const roofServices: RoofServices = {};
+export const roofServices: RoofServices = { locate, WebPage };

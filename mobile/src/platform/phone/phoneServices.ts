@@ -10,13 +10,13 @@ import { roofServices } from './roof';
 import { sharing } from './sharing';
 import { soleTab } from './soleTab';
 
-export const phoneServices = (serverUrl: string): Services => ({
+export const phoneServices = (serverUrl: string, mapsKey?: string): Services => ({
   ...commonServices(),
   ...sharing,
   ...documentServices,
   ...mediaServices,
   ...notificationServices,
-  ...roofServices,
+  ...roofServices(mapsKey),
   server: { url: serverUrl },
   links: { appUrl: `${serverUrl}/app`, prefixes: ['sunrafter://', `${serverUrl}/app`] },
   storage: AsyncStorage,
