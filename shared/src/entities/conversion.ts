@@ -13,6 +13,10 @@ export const projectIdFor = (requestId: string): string => uuidFromName(`project
 export const standardTaskIdFor = (projectId: string, position: number): string =>
   uuidFromName(`task:${projectId}:${position}`, ID_NAMESPACE);
 
+/** Two installers who book the same parts list offline take each part from stock once. */
+export const bookingIdFor = (projectId: string, itemId: string, delta: number): string =>
+  uuidFromName(`booking:${projectId}:${itemId}:${delta}`, ID_NAMESPACE);
+
 /** What a quote, design, calculation or file belongs to: a request, a project or, once converted, both. */
 export interface JobLink {
   requestId: string | null;

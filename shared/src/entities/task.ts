@@ -20,7 +20,10 @@ import type { Entity, Stored } from './entity';
 
 export const taskStatuses = ['todo', 'doing', 'done'] as const;
 
-export const checklistItemSchema = object({ id: line(64).required(), text: line(500).required(), done: flag(false) });
+export const MAX_CHECKLIST_ITEMS = 100;
+export const checklistText = line(500);
+
+const checklistItemSchema = object({ id: line(64).required(), text: checklistText.required(), done: flag(false) });
 export type ChecklistItem = InferType<typeof checklistItemSchema>;
 
 /** An outside program may send items without ids. Their place in the list then names them. */
@@ -35,7 +38,7 @@ export const taskSchema = object({
   assigneeId: optionalId(),
   dueDate: day().nullable().default(null),
   status: choice(taskStatuses).default('todo'),
-  checklist: list(checklistItemSchema, 100)
+  checklist: list(checklistItemSchema, MAX_CHECKLIST_ITEMS)
     .transform(withIds)
     .test('ids', issue('duplicate'), (items) => new Set(items.map((item) => item?.id)).size === items.length),
   /** Its place in the standard task list, if it came from there. */
