@@ -6,7 +6,7 @@ export const projects = defineTexts({
     edit: 'Edit project',
     delete: 'Delete project',
     search: 'Project, customer or address',
-    active: 'Active',
+    filter: { active: 'Active', mine: 'Mine' },
     stage: 'Stage',
     changeStage: 'Stage: {{stage}}. Change',
     changeStageOf: '{{name}}: {{stage}}. Change stage',
@@ -27,10 +27,7 @@ export const projects = defineTexts({
     team: 'Team',
     noTeam: 'No team yet',
     size: 'System size',
-    kwpUnit: 'kWp',
-    kwp: '{{size}} kWp',
     requestOf: 'Logged {{day}}',
-    startWithTasks: 'Start with the standard tasks',
     sections: {
       label: 'Job sheet',
       tasks: 'Tasks',
@@ -50,8 +47,8 @@ export const projects = defineTexts({
     empty: {
       title: 'No projects yet',
       message: 'Convert a request when the customer says yes, or start a project here.',
-      stage: 'No projects here',
-      showAll: 'Show all projects',
+      filter: 'Nothing under “{{filter}}”',
+      showAll: 'Look in all projects',
     },
   },
   de: {
@@ -59,7 +56,7 @@ export const projects = defineTexts({
     edit: 'Projekt bearbeiten',
     delete: 'Projekt löschen',
     search: 'Projekt, Kunde oder Adresse',
-    active: 'Aktiv',
+    filter: { active: 'Aktiv', mine: 'Meine' },
     stage: 'Phase',
     changeStage: 'Phase: {{stage}}. Ändern',
     changeStageOf: '{{name}}: {{stage}}. Phase ändern',
@@ -80,10 +77,7 @@ export const projects = defineTexts({
     team: 'Team',
     noTeam: 'Noch kein Team',
     size: 'Anlagengröße',
-    kwpUnit: 'kWp',
-    kwp: '{{size}} kWp',
     requestOf: 'Erfasst am {{day}}',
-    startWithTasks: 'Mit den Standardaufgaben starten',
     sections: {
       label: 'Auftragsblatt',
       tasks: 'Aufgaben',
@@ -103,8 +97,8 @@ export const projects = defineTexts({
     empty: {
       title: 'Noch keine Projekte',
       message: 'Wandeln Sie eine Anfrage um, sobald der Kunde zusagt, oder legen Sie hier ein Projekt an.',
-      stage: 'Hier ist kein Projekt',
-      showAll: 'Alle Projekte anzeigen',
+      filter: 'Nichts unter „{{filter}}“',
+      showAll: 'In allen Projekten nachsehen',
     },
   },
 });

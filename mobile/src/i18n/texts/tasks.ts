@@ -34,7 +34,7 @@ export const tasks = defineTexts({
       toProjects: 'Go to projects',
     },
     addStandard: 'Add the standard tasks',
-    standardHint: 'The usual steps of an installation, from the survey to the handover.',
+    standardHint: 'Start with the usual steps of an installation, from the survey to the handover.',
     standard: {
       survey: 'Survey the roof and meter cabinet',
       design: 'Finalise layout and string plan',
@@ -81,7 +81,7 @@ export const tasks = defineTexts({
       toProjects: 'Zu den Projekten',
     },
     addStandard: 'Standardliste anlegen',
-    standardHint: 'Die üblichen Schritte einer Anlage, vom Aufmaß bis zur Übergabe.',
+    standardHint: 'Beginnen Sie mit den üblichen Schritten einer Anlage, vom Aufmaß bis zur Übergabe.',
     standard: {
       survey: 'Dach und Zählerschrank aufnehmen',
       design: 'Belegung und Stringplan festlegen',

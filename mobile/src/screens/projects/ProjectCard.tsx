@@ -14,6 +14,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
 import { useStatusNames } from '../../hooks/useStatusNames';
+import { kwpText } from '../../i18n/solar';
 import { statusColors } from '../../theme/tokens';
 import { ProjectProgress } from './ProjectProgress';
 import { StageSheet } from './StageSheet';
@@ -82,7 +83,7 @@ export function ProjectCard({ project }: { project: Project }): ReactElement {
             </Text>
             {project.systemKwp !== null && (
               <Text variant="caption" tone="muted">
-                {t('projects.kwp', { size: format.number(project.systemKwp, 2) })}
+                {kwpText(project.systemKwp, format)}
               </Text>
             )}
           </Row>

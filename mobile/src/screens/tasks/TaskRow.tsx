@@ -22,7 +22,7 @@ function TaskFacts({ task }: { task: Task }): ReactElement | null {
   const format = useFormat();
   const isLate = isOverdue(task, useToday());
   const { status, dueDate, checklist, completedAt } = task;
-  const person = useRecord('member', task.completedById ?? task.assigneeId);
+  const person = useRecord('member', task.assigneeId ?? task.completedById);
   const day = completedAt ?? dueDate;
   const facts = [
     day && !isLate && format.nearDay(day),
