@@ -1,4 +1,6 @@
+import { memoize } from '../memoize';
 import { everyone, financeRoles } from '../roles';
+import { dialledDigits, isSameNumber } from '../text/search';
 import {
   choice,
   email,
@@ -15,6 +17,8 @@ import type { Entity, Stored } from './entity';
 
 export const customerTypes = ['person', 'business'] as const;
 
+export const MAX_TAG_LENGTH = 40;
+
 export const customerSchema = object({
   type: choice(customerTypes).default('person'),
   name: line(limits.name).required(),
@@ -22,11 +26,22 @@ export const customerSchema = object({
   email: email().nullable().default(null),
   address: optionalLine(limits.address),
   ...position,
-  tags: list(line(40).required(), 50),
+  tags: list(line(MAX_TAG_LENGTH).required(), 50),
   ownerId: optionalId(),
 });
 
 export type Customer = Stored<typeof customerSchema>;
+
+const numberOf = memoize(({ phone }: Customer) => dialledDigits(phone ?? ''));
+
+/** The customers who can already be reached by this phone number or email address, as typed. */
+export function knownBy(customers: readonly Customer[], field: 'phone' | 'email', typed: string | null): Customer[] {
+  if (!typed) return [];
+  const [number, address] = [dialledDigits(typed), typed.trim().toLowerCase()];
+  return customers.filter((known) =>
+    field === 'phone' ? isSameNumber(numberOf(known), number) : known.email === address,
+  );
+}
 
 export const customer: Entity<Customer> = {
   path: 'customers',

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../dates';
+import { DAY_MS, HOUR_MS } from '../dates';
 import { Refusal, type ProblemCode } from '../problems';
 import { everyone, financeRoles, type Role } from '../roles';
 import { invalid } from '../validation/check';
@@ -33,6 +33,10 @@ export const STALE_AFTER_MS = DAY_MS;
 export const isStale = ({ status, statusChangedAt }: Request, now: number): boolean =>
   status === 'new' && now - Date.parse(statusChangedAt) > STALE_AFTER_MS;
 
+/** For how many whole hours a request has been left in `new`. */
+export const hoursWaiting = ({ status, statusChangedAt }: Request, now: number): number =>
+  status === 'new' ? Math.max(0, Math.floor((now - Date.parse(statusChangedAt)) / HOUR_MS)) : 0;
+
 /** Why this role may not move a request between these statuses, if there is a reason. */
 export function statusMoveProblem(from: RequestStatus, to: RequestStatus, role: Role): ProblemCode | undefined {
   if (from === to) return undefined;
@@ -43,6 +47,10 @@ export function statusMoveProblem(from: RequestStatus, to: RequestStatus, role: 
   const isForward = requestStatuses.indexOf(to) > requestStatuses.indexOf(from);
   return isForward && from !== 'won' ? undefined : 'status_backwards';
 }
+
+/** The statuses that this role may move a request to. */
+export const nextStatuses = (from: RequestStatus, role: Role): RequestStatus[] =>
+  requestStatuses.filter((to) => to !== from && !statusMoveProblem(from, to, role));
 
 export const request: Entity<Request> = {
   path: 'requests',

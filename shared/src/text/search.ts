@@ -20,18 +20,23 @@ export function fold(text: string): string {
   return lower.normalize('NFKD').replace(/[\u0300-\u036f]|[ßłøıđðæœþς’]/g, (letter) => plainLetters[letter] ?? '');
 }
 
+/** Folded, with umlauts written as on a keyboard that has none: `Röder` as `roeder`. */
+const spellOut = (text: string): string =>
+  fold(text.toLowerCase().replace(/[äöü]|[aou]\u0308/g, (letter) => umlauts[letter.normalize()]!));
+
 /** A phone number's digits without the zeros that only say how it is dialled. */
-const dialledDigits = (phone: string): string => phone.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
+export const dialledDigits = (phone: string): string => phone.replace(/\(0\)|\D/g, '').replace(/^0+/, '');
 
 const SHORTEST_WHOLE_NUMBER = 6;
+const LONGEST_COUNTRY_CODE = 3;
+const LONGEST_HOUSE_NUMBER = 3;
+
 const endsInNumber = (digits: string, number: string): boolean =>
   number.length >= SHORTEST_WHOLE_NUMBER && digits.endsWith(number);
 
-/** Whether two numbers reach the same phone, with or without the country code. */
-export function isSamePhone(a: string, b: string): boolean {
-  const [first, second] = [dialledDigits(a), dialledDigits(b)];
-  return Math.abs(first.length - second.length) <= 3 && (endsInNumber(first, second) || endsInNumber(second, first));
-}
+/** Whether two `dialledDigits` reach the same phone, with or without the country code. */
+export const isSameNumber = (a: string, b: string): boolean =>
+  Math.abs(a.length - b.length) <= LONGEST_COUNTRY_CODE && (endsInNumber(a, b) || endsInNumber(b, a));
 
 /** What a record can be found by. Computing it is the slow part, so callers memoize it per record. */
 export interface SearchKey {
@@ -40,22 +45,31 @@ export interface SearchKey {
 }
 
 export function searchKey(texts: (string | null | undefined)[], phone?: string | null): SearchKey {
-  const text = texts.join(' ').toLowerCase();
-  const spelledOut = text.replace(/[äöü]/g, (letter) => umlauts[letter]!);
-  return { text: fold(spelledOut === text ? text : `${text} ${spelledOut}`), phone: phone ? dialledDigits(phone) : '' };
+  const text = texts.join(' ');
+  return {
+    text: /[äöü]|\u0308/i.test(text) ? `${fold(text)} ${spellOut(text)}` : fold(text),
+    phone: phone ? dialledDigits(phone) : '',
+  };
 }
+
+/** Also takes the dashes and invisible direction marks that come with a number copied from a phone's contacts. */
+const WRITTEN_AS_PHONE = /^[\d\s+()./\u200e-\u2015\u202a-\u202e-]+$/;
+
+const asPhone = (text: string): string => (WRITTEN_AS_PHONE.test(text) ? dialledDigits(text) : '');
+
+const inPhone = (digits: string, { phone }: SearchKey): boolean =>
+  digits !== '' && (phone.includes(digits) || endsInNumber(digits, phone));
 
 /** A test that passes when each word of the query is found in one of the keys. */
 export function matcher(query: string): (...keys: SearchKey[]) => boolean {
-  const asPhone = (text: string): string => (/^[\d\s+()./-]+$/.test(text) ? dialledDigits(text) : '');
-  const inPhone = (digits: string, { phone }: SearchKey): boolean =>
-    digits !== '' && (phone.includes(digits) || endsInNumber(digits, phone));
   const wholeNumber = asPhone(query);
-  const words = fold(query)
+  const words = query
     .split(/[\s,]+/)
     .filter(Boolean)
-    .map((text) => ({ text, digits: asPhone(text) }));
-  return (...keys) =>
-    words.every(({ text, digits }) => keys.some((key) => key.text.includes(text) || inPhone(digits, key))) ||
-    keys.some((key) => inPhone(wholeNumber, key));
+    .map((word) => {
+      const spellings = [...new Set([fold(word), spellOut(word)])];
+      const digits = word.length > LONGEST_HOUSE_NUMBER ? asPhone(word) : '';
+      return (key: SearchKey) => spellings.some((spelling) => key.text.includes(spelling)) || inPhone(digits, key);
+    });
+  return (...keys) => words.every((isIn) => keys.some(isIn)) || keys.some((key) => inPhone(wholeNumber, key));
 }
