@@ -1,4 +1,6 @@
 import type { Screens } from '../../navigation/routes';
+import { RequestFormScreen } from './RequestFormScreen';
+import { RequestScreen } from './RequestScreen';
 
 export type RequestRoutes = {
   Request: { id: string };
@@ -6,4 +8,7 @@ export type RequestRoutes = {
   RequestForm: { id?: string; customerId?: string; then?: 'back' } | undefined;
 };
 
-export const requestScreens: Screens<RequestRoutes> = {};
+export const requestScreens: Screens<RequestRoutes> = {
+  Request: { component: RequestScreen, path: 'requests/:id', hasTabBar: true },
+  RequestForm: { component: RequestFormScreen, path: 'edit-request/:id?' },
+};
