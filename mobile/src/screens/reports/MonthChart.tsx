@@ -1,0 +1,118 @@
+import type { MarginRow } from '@sunrafter/shared/finance/report';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { G, Rect, Text as SvgText } from 'react-native-svg';
+import { BarChart, Grid } from 'react-native-svg-charts';
+import { useFormat } from '../../hooks/useFormat';
+import { space, typeScale } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { useSeries } from './useSeries';
+import { hasLabel } from './wording';
+
+const HEIGHT = 200;
+const INSET = { top: space.md, bottom: space.xl };
+const MONTH_LABEL_WIDTH = 64;
+const LETTER_WIDTH = 7;
+
+/** The library hands these on to each bar, and a browser complains of them as unknown attributes unless they are null. */
+const unanimated: object = { animate: null, animationDuration: null, svg: { renderPlaceholder: null } };
+
+interface Props {
+  months: readonly MarginRow[];
+  /** The index of the month to highlight. */
+  selected?: number;
+  onSelect?(index: number): void;
+}
+
+/** What the chart gives each of its children. */
+interface Scales {
+  y(amount: number): number;
+  ticks: number[];
+  width: number;
+}
+
+function Axes({
+  months,
+  selected,
+  left,
+  ...given
+}: Props & Partial<Scales> & { left: number; belowChart: true }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const theme = useTheme();
+  const { y, ticks, width } = given as Scales;
+  const slot = (width - left) / months.length;
+  const labelStep = Math.ceil(MONTH_LABEL_WIDTH / slot);
+  const { fontFamily, fontSize } = typeScale.caption;
+  const look = { fontFamily, fontSize, fill: theme.muted };
+
+  function short(amount: number): string {
+    if (amount >= 1e6) return t('reports.millions', { value: format.number(amount / 1e6) });
+    return amount >= 1e3 ? t('reports.thousands', { value: format.number(amount / 1e3) }) : format.number(amount);
+  }
+
+  return (
+    <G>
+      {selected !== undefined && (
+        <Rect x={left + slot * selected} y={0} width={slot} height={y(0)} rx={space.xs} fill={theme.hairline} />
+      )}
+      {ticks.map((tick) => (
+        <SvgText key={tick} {...look} x={left - space.xs} y={y(tick) + fontSize / 3} textAnchor="end">
+          {short(tick)}
+        </SvgText>
+      ))}
+      {months.map(
+        ({ id }, index) =>
+          hasLabel(index, months.length, labelStep) && (
+            <SvgText key={id} {...look} x={left + slot * (index + 0.5)} y={HEIGHT - space.xs} textAnchor="middle">
+              {format.shortMonth(id)}
+            </SvgText>
+          ),
+      )}
+    </G>
+  );
+}
+
+/** Revenue and expense side by side for each month. */
+export function MonthChart({ months, selected, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const data = useSeries().map(({ field, color }) => ({
+    data: months.map((month) => month[field]),
+    svg: { fill: color },
+  }));
+  const left = t('reports.thousands', { value: 999 }).length * LETTER_WIDTH + space.sm;
+  // Half a gap at each end makes all months equally wide. With few months the gap grows, so bars stay bars.
+  const gap = months.length < 4 ? 0.55 : 0.3;
+  return (
+    <View accessible role="img" aria-label={t('reports.months.title')}>
+      <BarChart
+        {...unanimated}
+        data={data}
+        gridMin={0}
+        numberOfTicks={4}
+        spacingInner={gap}
+        spacingOuter={gap / 2}
+        contentInset={{ ...INSET, left }}
+        style={styles.chart}
+      >
+        <Axes belowChart months={months} selected={selected} left={left} />
+        <Grid belowChart direction="HORIZONTAL" svg={{ x1: left, stroke: theme.hairline }} />
+      </BarChart>
+      {onSelect && (
+        <View aria-hidden style={[styles.slots, { left }]}>
+          {months.map(({ id }, index) => (
+            <Pressable key={id} tabIndex={-1} onPress={() => onSelect(index)} style={styles.slot} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: HEIGHT },
+  slots: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
+  slot: { flex: 1 },
+});
