@@ -2,7 +2,7 @@ import { defineTexts } from '../defineTexts';
 
 export const admin = defineTexts({
   en: {
-    title: 'Admin panel',
+    title: 'Admin',
     name: 'Name',
     email: 'Email',
     team: {
