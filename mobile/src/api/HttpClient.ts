@@ -93,10 +93,11 @@ export class HttpClient implements Clock {
   }: Call): Promise<AxiosResponse<unknown>> {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
+    let isOver = false;
     let deadline: ReturnType<typeof setTimeout> | undefined;
     const extendDeadline = (): void => {
       clearTimeout(deadline);
-      if (!controller.signal.aborted) deadline = setTimeout(abort, waitMs + (this.server.stallMs ?? DEFAULT_STALL_MS));
+      if (!isOver) deadline = setTimeout(abort, waitMs + (this.server.stallMs ?? DEFAULT_STALL_MS));
     };
     if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
@@ -121,7 +122,7 @@ export class HttpClient implements Clock {
       throw new Unreachable(undefined, { cause });
     } finally {
       signal?.removeEventListener('abort', abort);
-      abort();
+      isOver = true;
       clearTimeout(deadline);
     }
   }

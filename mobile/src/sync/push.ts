@@ -111,6 +111,7 @@ export async function pushUpload(context: SyncContext): Promise<boolean> {
   await attempt(context, [upload], async () => {
     const epoch = epochOf(state())!;
     const onUploadProgress = (progress: number): void => setStatus({ upload: { fileId: upload.recordId, progress } });
+    const taken = (seq: number): PendingChange[] => [{ ...upload, ack: { epoch, seq, at: api.http.now() } }];
     try {
       const data = await formFor(context, upload);
       const { body } = await api.call<FileRecord>({
@@ -121,10 +122,11 @@ export async function pushUpload(context: SyncContext): Promise<boolean> {
         signal,
         onUploadProgress,
       });
-      return [{ ...upload, ack: { epoch, seq: body.version, at: api.http.now() } }];
+      return taken(body.version);
     } catch (error) {
-      if (isVerdict(error)) return [{ ...upload, ack: undefined, error: error.toProblem() }];
-      throw error;
+      if (!isVerdict(error)) throw error;
+      // Nobody else knew this id, so a file that was deleted had landed by an earlier try.
+      return error.code === 'stays_deleted' ? taken(0) : [{ ...upload, ack: undefined, error: error.toProblem() }];
     } finally {
       setStatus({ upload: undefined });
     }

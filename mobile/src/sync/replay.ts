@@ -31,7 +31,8 @@ export function replay(records: Records, changes: readonly Change[], actor: Acto
     try {
       applyLocally(overlay, change, actor);
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      // Even a fault in a rule must not keep the app from opening and sending its queue.
+      if (!(error instanceof Refusal)) console.error(error);
     }
   }
   return records.with(overlay.writes);

@@ -142,7 +142,9 @@ class Application {
   }
 
   private imply(key: RecordKey, fields: Fields): void {
-    const before = this.draft.get(key.entity, key.id) as AnyRecord;
+    const before = this.draft.get(key.entity, key.id) as AnyRecord | undefined;
+    // A device that is fetching its records anew may not have this one yet.
+    if (!before) return;
     const patch = differingFields(before, fields);
     if (!Object.keys(patch).length) return;
     const author: Author = { seenSeq: this.context.seenSeq, stamp: { ...this.context.stamp, implied: true } };
