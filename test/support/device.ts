@@ -15,7 +15,7 @@ const http = axios.getAdapter('http');
 /** Stands between the app and the server. `send` makes the real call. */
 export type Network = (
   request: InternalAxiosRequestConfig,
-  send: () => Promise<AxiosResponse>,
+  send: (changes?: Partial<InternalAxiosRequestConfig>) => Promise<AxiosResponse>,
 ) => Promise<AxiosResponse>;
 
 export const online: Network = (_request, send) => send();
@@ -94,7 +94,7 @@ export class TestDevice {
     };
     const adapter = async (request: InternalAxiosRequestConfig) => {
       gate(false);
-      return this.network(request, () => http(request));
+      return this.network(request, (changes) => http({ ...request, ...changes }));
     };
     const device = {
       ...this.disk.mount(gate),
