@@ -10,7 +10,7 @@ export const ledger = defineTexts({
     named: { income: 'the income of {{amount}}', expense: 'the expense of {{amount}}' },
     kind: 'Kind',
     amount: 'Amount',
-    stockHint: 'Leave out what came from stock: the margin counts that already.',
+    stockHint: 'Leave out stock used: the margin already counts it.',
     date: 'Date',
     category: 'Category',
     note: 'Note',

@@ -60,15 +60,6 @@ export function LedgerScreen({ navigation, route }: ScreenProps<'Ledger'>): Reac
                 })),
               ]}
             />
-            {entries.length > 0 && (
-              <MoneyTotals
-                lines={[
-                  [t('ledger.total.income'), totals.income],
-                  [t('ledger.total.expense'), -totals.expenses],
-                ]}
-                result={[t('ledger.balance'), totals.margin]}
-              />
-            )}
           </>
         )
       }
@@ -77,6 +68,17 @@ export function LedgerScreen({ navigation, route }: ScreenProps<'Ledger'>): Reac
         items={ofKind(kind)}
         filterKey={month + kind}
         gap="sm"
+        header={
+          entries.length > 0 && (
+            <MoneyTotals
+              lines={[
+                [t('ledger.total.income'), totals.income],
+                [t('ledger.total.expense'), -totals.expenses],
+              ]}
+              result={[t('ledger.balance'), totals.margin]}
+            />
+          )
+        }
         renderItem={(entry) => (
           <CardList>
             <EntryRow entry={entry} showsProject />

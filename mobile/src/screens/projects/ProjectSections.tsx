@@ -9,6 +9,7 @@ import { CalculationList } from '../calculator/CalculationList';
 import { FileGrid } from '../files/FileGrid';
 import { ProjectMoney } from '../ledger/ProjectMoney';
 import { QuoteList } from '../quotes/QuoteList';
+import { DesignList } from '../roof/DesignList';
 import { ProjectStock } from '../stock/ProjectStock';
 import { useMaterial } from '../stock/useMaterial';
 import { ProjectTasks } from '../tasks/ProjectTasks';
@@ -23,6 +24,7 @@ export function ProjectSections({ project }: { project: Project }): ReactElement
   const entries = useRelated('ledgerEntry', 'projectId', project.id);
   const quotes = useRelated('quote', 'projectId', project.id);
   const calculations = useRelated('calcResult', 'projectId', project.id);
+  const designs = useRelated('roofDesign', 'projectId', project.id);
   const material = useMaterial(project);
 
   const sections = (
@@ -33,6 +35,7 @@ export function ProjectSections({ project }: { project: Project }): ReactElement
       { name: 'money', entity: 'ledgerEntry', items: entries, list: <ProjectMoney {...job} entries={entries} /> },
       { name: 'quotes', entity: 'quote', items: quotes, list: <QuoteList quotes={quotes} job={job} /> },
       { name: 'calculations', entity: 'calcResult', items: calculations, list: <CalculationList job={job} /> },
+      { name: 'designs', entity: 'roofDesign', items: designs, list: <DesignList job={job} /> },
     ] as const
   ).filter(({ entity }) => can(actor, 'read', entity));
   const [chosen, setChosen] = useState<string>();

@@ -39,7 +39,7 @@ export function StageSheet({ project, onClose }: { project: Project; onClose(): 
 
   return (
     <PickerSheet
-      title={t('projects.stage')}
+      title={t('projects.stageOf', { name: project.name })}
       items={choices}
       selectedId={project.stage}
       describe={({ id }) => ({

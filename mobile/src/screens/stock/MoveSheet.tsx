@@ -51,8 +51,10 @@ export function MoveSheet({ onClose, ...given }: Props): ReactElement {
       const item = items.get(itemId);
       const projectId = reason === 'project_use' ? values.projectId : null;
       if (!item) throw invalid('itemId', 'required');
-      if (action === 'add' && projectId && amount > onSite(itemId, projectId))
-        throw invalid('amount', 'atMost', onSite(itemId, projectId));
+      if (action === 'add' && projectId && amount > onSite(itemId, projectId)) {
+        form.setFieldError('amount', t('stock.tooManyBack', { qty: quantityText(onSite(itemId, projectId), item) }));
+        return;
+      }
 
       const delta = deltaOf(action, amount, inStock(itemId));
       if (delta) {
