@@ -27,7 +27,7 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #fd8f5a;
         outline-offset: -2px;
       }

@@ -14,7 +14,11 @@ export function Stack({ gap = 'md', align, justify, grow, style, ...props }: Pro
   return (
     <View
       {...props}
-      style={[{ gap: space[gap], alignItems: align, justifyContent: justify }, grow && styles.grow, style]}
+      style={[
+        { rowGap: space[gap], columnGap: space[gap], alignItems: align, justifyContent: justify },
+        grow && styles.grow,
+        style,
+      ]}
     />
   );
 }

@@ -35,6 +35,8 @@ const isNewEpoch = (error: unknown): boolean => error instanceof Refusal && erro
 export class SyncEngine {
   readonly editor: Editor;
   readonly files: LocalFiles;
+  /** For work in progress that must outlive the app being closed. Signing out empties it. */
+  readonly drafts: Shelf;
   private readonly context: SyncContext;
   private readonly closing = new AbortController();
   private longPoll = new AbortController();
@@ -57,6 +59,7 @@ export class SyncEngine {
     const { signal } = this.closing;
     const dispatch: SyncContext['dispatch'] = (action) => void (signal.aborted || store.dispatch(action));
     this.files = new LocalFiles(device.fileStore, api, signal);
+    this.drafts = shelf.shelf('drafts');
     this.context = {
       device,
       api,
@@ -140,6 +143,7 @@ export class SyncEngine {
     this.close();
     await cache.clear();
     await queue.remove(dropped);
+    if (keep === 'unsent') await this.drafts.clear();
     await this.sweepFiles(() => false);
   }
 

@@ -1,11 +1,13 @@
 import { parseDecimal } from '@sunrafter/shared/text/parseDecimal';
-import { useState, type ReactElement } from 'react';
+import { useFormikContext } from 'formik';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useSettings } from '../../hooks/useStore';
 import { Field, type FieldProps } from './Field';
 import { Input } from './Input';
+import type { Form } from './useForm';
 import { useFormField } from './useFormField';
 
 /** Decimal keypads have no minus key. */
@@ -85,5 +87,7 @@ export function NumberInput({
 
 export function NumberField({ name, ...props }: NumberProps & { name: string }): ReactElement {
   const { value, error, setValue, onBlur } = useFormField<number | null | undefined>(name);
+  const { scales } = useFormikContext() as Form;
+  useEffect(() => void scales.set(name, props.scale ?? 1), [scales, name, props.scale]);
   return <NumberInput {...props} value={value} error={error} onChange={setValue} onBlur={onBlur} />;
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '@sunrafter/shared/problems';
 import { check } from '@sunrafter/shared/validation/check';
 import { setIn, useFormik, type FormikContextType, type FormikErrors, type FormikValues } from 'formik';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import type { AnyObjectSchema, InferType } from 'yup';
 import { useErrorText, useIssueText } from '../../hooks/useErrorText';
 
@@ -13,7 +13,10 @@ interface Options<S extends AnyObjectSchema, V> {
   onSubmit(values: InferType<S>): Promise<unknown> | void;
 }
 
-export type Form<V = FormikValues> = FormikContextType<V>;
+export type Form<V = FormikValues> = FormikContextType<V> & {
+  /** By field, for numbers shown in another unit than they are stored in, so that limits are worded in the shown one. */
+  scales: Map<string, number>;
+};
 
 /** Formik over one of our schemas. `status` holds the text of a failure that belongs to no field. */
 export function useForm<S extends AnyObjectSchema, V extends FormikValues>({
@@ -24,12 +27,17 @@ export function useForm<S extends AnyObjectSchema, V extends FormikValues>({
   const issueText = useIssueText();
   const errorText = useErrorText();
   const isBusy = useRef(false);
+  const [scales] = useState(() => new Map<string, number>());
 
   function fieldErrors(error: unknown): FormikErrors<V> {
     if (!(error instanceof Refusal)) return {};
     return Object.entries(error.issues ?? {}).reduce<FormikErrors<V>>(
-      (errors, [field, issue]) =>
-        setIn(errors, field, error.code === 'invalid' ? issueText(issue) : errorText(error)) as FormikErrors<V>,
+      (errors, [field, { code, limit = 0 }]) =>
+        setIn(
+          errors,
+          field,
+          error.code === 'invalid' ? issueText({ code, limit: limit / (scales.get(field) ?? 1) }) : errorText(error),
+        ) as FormikErrors<V>,
       {},
     );
   }
@@ -61,7 +69,7 @@ export function useForm<S extends AnyObjectSchema, V extends FormikValues>({
     isBusy.current = true;
     await form.submitForm().finally(() => (isBusy.current = false));
   }
-  return { ...form, submitForm };
+  return { ...form, submitForm, scales };
 }
 
 /** A form's starting values: the schema's fields of the record, and its defaults for what is not given. */
