@@ -63,7 +63,6 @@ export const requests = defineTexts({
     },
     convert: {
       title: 'Convert to project',
-      short: 'Convert',
       explanation: 'The request becomes “{{won}}”, and the new project takes over:',
       customer: 'Customer: {{name}}',
       site: 'Site: {{address}}',
@@ -135,7 +134,6 @@ export const requests = defineTexts({
     },
     convert: {
       title: 'In Projekt umwandeln',
-      short: 'Umwandeln',
       explanation: 'Die Anfrage erhält den Status „{{won}}“, und das neue Projekt übernimmt:',
       customer: 'Kunde: {{name}}',
       site: 'Standort: {{address}}',

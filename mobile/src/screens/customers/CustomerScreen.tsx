@@ -21,6 +21,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { CustomerRecords } from './CustomerRecords';
 import { LogAction } from './LogList';
 
+const TAGS_IN_HEADER = 2;
+
 function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
   const { id, name, type, tags } = customer;
   const { t } = useTranslation();
@@ -42,7 +44,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
   return (
     <Screen
       title={name}
-      subtitle={[t(`terms.customerType.${type}`), tags.join(', ')].filter(Boolean).join(' · ')}
+      subtitle={[t(`terms.customerType.${type}`), tags.slice(0, TAGS_IN_HEADER).join(', ')].filter(Boolean).join(' · ')}
       actions={
         <IconButton
           icon={Pencil}
@@ -65,10 +67,17 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
           />
         ))}
         <InfoRow label={t('customers.owner')} value={owner?.name} trailing={<SyncMark id={id} field="ownerId" />} />
+        {tags.length > TAGS_IN_HEADER && (
+          <InfoRow
+            label={t('customers.tags.label')}
+            value={tags.join(', ')}
+            trailing={<SyncMark id={id} field="tags" />}
+          />
+        )}
       </CardList>
       <CustomerRecords customerId={id} />
       {can(actor, 'delete', 'customer', customer) && (
-        <Button variant="danger" icon={Trash} label={t('customers.delete')} onPress={remove} />
+        <Button variant="link" icon={Trash} label={t('customers.delete')} onPress={remove} />
       )}
     </Screen>
   );

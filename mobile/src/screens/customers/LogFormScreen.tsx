@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { can } from '@sunrafter/shared/entities/access';
 import { contactKinds, contactLogSchema, type ContactLog } from '@sunrafter/shared/entities/contactLog';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { MomentField } from '../../components/form/DateField';
+import { DeleteButton } from '../../components/form/DeleteButton';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useForm, valuesOf } from '../../components/form/useForm';
 import { showToast } from '../../components/Toasts';
 import { WithOpenedRecord } from '../../components/WithRecord';
-import { useDelete } from '../../hooks/useDelete';
 import { useRecord } from '../../hooks/useRecords';
 import { useEditor } from '../../hooks/useServices';
 import { useActor } from '../../hooks/useStore';
@@ -26,7 +24,6 @@ function LogForm({ entry, customerId = entry?.customerId }: { entry?: ContactLog
   const navigation = useNavigation();
   const editor = useEditor();
   const actor = useActor();
-  const deleteRecord = useDelete();
   const customer = useRecord('customer', customerId);
   const [openedAt] = useState(() => new Date().toISOString());
   const form = useForm({
@@ -39,13 +36,6 @@ function LogForm({ entry, customerId = entry?.customerId }: { entry?: ContactLog
     },
   });
 
-  async function remove(id: string): Promise<void> {
-    // A form that is submitting may be left without a question about unsaved edits.
-    form.setSubmitting(true);
-    if (await deleteRecord('contactLog', id, t('customers.log.thisEntry'))) navigation.goBack();
-    else form.setSubmitting(false);
-  }
-
   return (
     <FormScreen form={form} title={t(entry ? 'customers.log.edit' : 'customers.log.add')} subtitle={customer?.name}>
       {!customerId && <CustomerField name="customerId" label={t('terms.entity.customer')} />}
@@ -57,7 +47,12 @@ function LogForm({ entry, customerId = entry?.customerId }: { entry?: ContactLog
       <TextField name="text" kind="notes" label={t('customers.log.text')} autoFocus={!entry} />
       <MomentField name="at" label={t('customers.log.at')} />
       {entry && can(actor, 'delete', 'contactLog', entry) && (
-        <Button variant="danger" icon={Trash} label={t('customers.log.delete')} onPress={() => remove(entry.id)} />
+        <DeleteButton
+          entity="contactLog"
+          id={entry.id}
+          name={t('customers.log.thisEntry')}
+          label={t('customers.log.delete')}
+        />
       )}
     </FormScreen>
   );

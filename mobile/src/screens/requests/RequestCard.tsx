@@ -7,7 +7,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { StripeCard } from '../../components/StripeCard';
 import { SyncMark } from '../../components/SyncMark';
@@ -30,8 +30,17 @@ function QuoteTotal({ quote }: { quote: Quote }): ReactElement {
 }
 
 function NextAction({ at }: { at: string }): ReactElement {
-  const isPast = Date.parse(at) < useNow();
-  return <Badge icon={CalendarClock} tone={isPast ? 'secondary' : 'info'} label={useFormat().moment(at)} />;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tone = Date.parse(at) < useNow() ? 'muted' : 'info';
+  return (
+    <Row gap="xs">
+      <Icon icon={CalendarClock} tone={tone} size={14} label={t('requests.nextAction')} />
+      <Text variant="small" tone={tone} grow>
+        {format.moment(at)}
+      </Text>
+    </Row>
+  );
 }
 
 interface Props {
@@ -48,7 +57,6 @@ export const RequestCard = memo(function RequestCard({ request, onPressStatus }:
   const name = useRecord('customer', request.customerId)?.name ?? t('terms.entity.request');
   const assignee = useRecord('member', request.assigneeId);
   const [latestQuote] = useJobRecords('quote', { requestId: id });
-  const nextActionAt = isOpenRequest(request) ? request.nextActionAt : null;
   return (
     <StripeCard
       status={status}
@@ -69,6 +77,7 @@ export const RequestCard = memo(function RequestCard({ request, onPressStatus }:
         <Text variant="small" tone={request.siteAddress ? 'secondary' : 'muted'} numberOfLines={1}>
           {request.siteAddress || t('requests.noSite')}
         </Text>
+        {request.nextActionAt !== null && isOpenRequest(request) && <NextAction at={request.nextActionAt} />}
       </Stack>
       <Row wrap justify="space-between">
         <Row style={styles.shrinks}>
@@ -78,8 +87,7 @@ export const RequestCard = memo(function RequestCard({ request, onPressStatus }:
           </Text>
         </Row>
         <Row wrap style={styles.shrinks}>
-          <SyncMark id={id} labelled={!latestQuote && !nextActionAt} />
-          {nextActionAt ? <NextAction at={nextActionAt} /> : null}
+          <SyncMark id={id} labelled={!latestQuote} />
           {request.status === 'new' && <WaitingBadge request={request} />}
           {latestQuote && <QuoteTotal quote={latestQuote} />}
         </Row>

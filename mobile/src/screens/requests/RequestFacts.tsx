@@ -68,6 +68,11 @@ export function RequestFacts({ request, customer }: { request: Request; customer
           trailing={<SyncMark id={id} field="siteAddress" />}
           onPress={links.navigate}
         />
+        <InfoRow
+          label={t('requests.source')}
+          value={t(`terms.requestSource.${request.source}`)}
+          trailing={<SyncMark id={id} field="source" />}
+        />
         {editableRow('assigneeId', assignee?.name)}
         {editableRow('nextActionAt', nextActionAt && format.moment(nextActionAt))}
         {editableRow('notes', request.notes)}

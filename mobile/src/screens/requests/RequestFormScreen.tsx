@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { customerSchema, type Customer } from '@sunrafter/shared/entities/customer';
 import { requestSchema, requestSources, type Request } from '@sunrafter/shared/entities/request';
-import { isSameAddress, pinAfterMove } from '@sunrafter/shared/text/addresses';
+import { sitePin } from '@sunrafter/shared/text/addresses';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InferType } from 'yup';
@@ -48,12 +48,9 @@ function RequestForm({ request, customer, goesBack }: Props): ReactElement {
   const isFromAnyone = !request && !customer;
   const [isNewCustomer, setNewCustomer] = useState(isFromAnyone);
 
-  function requestEdit(fields: InferType<typeof forKnownCustomer>): Edit {
-    if (request)
-      return editor.update('request', request, { ...fields, ...pinAfterMove(request.siteAddress, fields.siteAddress) });
-    const home = customers.get(fields.customerId);
-    const isAtHome = home && isSameAddress(home.address, fields.siteAddress);
-    return editor.create('request', isAtHome ? { ...fields, lat: home.lat, lng: home.lng } : fields);
+  function requestEdit(values: InferType<typeof forKnownCustomer>): Edit {
+    const fields = { ...values, ...sitePin(values.siteAddress, request, customers.get(values.customerId)) };
+    return request ? editor.update('request', request, fields) : editor.create('request', fields);
   }
 
   function editsWithCustomer({ type, name, phone, email, ...fields }: InferType<typeof forNewCustomer>): Edit[] {

@@ -21,7 +21,7 @@ import { RequestWork } from './RequestWork';
 import { StatusCard } from './StatusCard';
 
 function RequestDetail({ request }: { request: Request }): ReactElement {
-  const { id, customerId, source, createdAt } = request;
+  const { id, customerId, createdAt } = request;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -36,7 +36,7 @@ function RequestDetail({ request }: { request: Request }): ReactElement {
   return (
     <Screen
       title={customer?.name ?? t('terms.entity.request')}
-      subtitle={[t('terms.entity.request'), t(`terms.requestSource.${source}`), format.nearDay(createdAt)].join(' · ')}
+      subtitle={[t('terms.entity.request'), format.nearDay(createdAt)].join(' · ')}
       actions={
         <IconButton
           icon={Pencil}
@@ -52,7 +52,7 @@ function RequestDetail({ request }: { request: Request }): ReactElement {
       <RequestFacts request={request} customer={customer} />
       <RequestWork requestId={id} />
       {!request.projectId && can(actor, 'delete', 'request', request) && (
-        <Button variant="danger" icon={Trash} label={t('requests.delete')} onPress={remove} />
+        <Button variant="link" icon={Trash} label={t('requests.delete')} onPress={remove} />
       )}
     </Screen>
   );

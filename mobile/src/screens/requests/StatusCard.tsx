@@ -1,30 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpenRequest, nextStatuses, openStatuses, type Request } from '@sunrafter/shared/entities/request';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ButtonRow } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
+import { Row, Stack } from '../../components/Layout';
+import { StatusPill } from '../../components/StatusPill';
 import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../hooks/useFormat';
 import { useStatusNames } from '../../hooks/useStatusNames';
 import { useActor } from '../../hooks/useStore';
-import { radius, size, space, statusColors } from '../../theme/tokens';
+import { radius, space, statusColors } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { useStatusFlow } from './useStatusFlow';
 import { WaitingBadge } from './WaitingBadge';
 
 const steps: readonly Request['status'][] = [...openStatuses, 'won'];
 
-/** Where a request stands, and the next step in one tap. */
+/** Where a request stands, and the way to move it on. */
 export function StatusCard({ request }: { request: Request }): ReactElement {
   const { id, status, projectId } = request;
   const { t } = useTranslation();
@@ -37,51 +34,39 @@ export function StatusCard({ request }: { request: Request }): ReactElement {
   const reached = status === 'lost' ? steps.length : steps.indexOf(status);
 
   return (
-    <Card>
-      <Touchable
-        aria-label={t('requests.status.change', { status: statusName(status) })}
-        onPress={() => chooseStatus(id)}
-        style={styles.head}
-      >
-        <Row wrap justify="space-between">
-          <Row style={styles.shrinks}>
-            <Text variant="subheading" style={styles.shrinks}>
-              {statusName(status)}
-            </Text>
-            <Icon icon={ChevronDown} size={18} />
-            <SyncMark id={id} field="status" />
-          </Row>
-          {status === 'new' ? (
-            <WaitingBadge request={request} />
-          ) : (
-            <Text variant="caption" tone="muted">
-              {format.moment(request.statusChangedAt)}
-            </Text>
-          )}
+    <Card raised style={styles.card}>
+      <Stack gap="xs">
+        <Row>
+          <StatusPill
+            status={statusName(status)}
+            color={statusColors[status]}
+            label={t('requests.status.change', { status: statusName(status) })}
+            onPress={() => chooseStatus(id)}
+          />
+          <SyncMark id={id} field="status" />
+          <Stack grow align="flex-end">
+            {status === 'new' ? (
+              <WaitingBadge request={request} />
+            ) : (
+              <Text variant="small" tone="secondary" align="right">
+                {format.moment(request.statusChangedAt)}
+              </Text>
+            )}
+          </Stack>
         </Row>
         <Row gap="xs">
           {steps.map((step, index) => (
             <View key={step} style={[styles.step, index <= reached && { backgroundColor: statusColors[status] }]} />
           ))}
         </Row>
-      </Touchable>
+      </Stack>
       {isOpenRequest(request) && (
-        <ButtonRow>
-          {next && next !== 'won' && (
-            <Button
-              variant="secondary"
-              icon={ArrowRight}
-              label={statusName(next)}
-              onPress={() => moveTo(request, next)}
-            />
-          )}
-          <Button
-            variant={next === 'won' ? 'primary' : 'secondary'}
-            icon={HardHat}
-            label={t(next === 'won' ? 'requests.convert.title' : 'requests.convert.short')}
-            onPress={() => moveTo(request, 'won')}
-          />
-        </ButtonRow>
+        <Button
+          variant={next === 'won' ? 'primary' : 'secondary'}
+          icon={HardHat}
+          label={t('requests.convert.title')}
+          onPress={() => moveTo(request, 'won')}
+        />
       )}
       {projectId ? (
         <Button
@@ -109,7 +94,6 @@ export function StatusCard({ request }: { request: Request }): ReactElement {
 }
 
 const useStyles = themedStyles((theme) => ({
-  head: { minHeight: size.touch, gap: space.md },
-  shrinks: { flexShrink: 1 },
-  step: { flex: 1, height: space.sm, borderRadius: radius.pill, backgroundColor: theme.track },
+  card: { paddingTop: space.sm, gap: space.lg },
+  step: { flex: 1, height: space.xs + 2, borderRadius: radius.pill, backgroundColor: theme.track },
 }));
