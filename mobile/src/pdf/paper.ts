@@ -9,7 +9,7 @@ export const TEXT_WIDTH = paper.width - paper.margins.left - paper.margins.right
 export const SHEET_PIXELS = Math.round((paper.width * 96) / 72);
 
 /** Type sizes, in points. */
-export const type = { title: 23, figure: 16, heading: 13, lead: 11, body: 9.5, fine: 8 } as const;
+export const type = { title: 23, figure: 16, heading: 13, lead: 11, body: 9.5, terms: 9, fine: 8 } as const;
 
 export const LINE_HEIGHT = 1.35;
 
@@ -25,4 +25,5 @@ export const ink = {
   white: brand.white,
   green: '#17A673',
   glow: '#FFF3EA',
+  panel: '#3F74D9',
 } as const;

@@ -23,8 +23,11 @@ export interface TableRow {
   look?: keyof typeof rowStyles;
 }
 
+/** A `pad` for tables of figures. */
+export const DENSE = 2.75;
+
 /** Its header repeats on every page, and no row is split between two. `pad` is the room above and below a row's text. */
-export function table(columns: readonly TableColumn[], rows: readonly TableRow[], pad = 4.5): Html {
+export function table(columns: readonly TableColumn[], rows: readonly TableRow[], pad = 4.5, above = 0): Html {
   const cellStyles = columns.map(
     ({ align = 'left', isMuted }) => `padding:${pad}pt 6pt;text-align:${align}${isMuted ? `;color:${ink.muted}` : ''}`,
   );
@@ -44,16 +47,17 @@ export function table(columns: readonly TableColumn[], rows: readonly TableRow[]
         ${rows.map(row)}
       </tbody>`,
     ],
+    above,
   );
 }
 
-/** Labels with their values. */
-export const facts = (all: readonly (readonly [label: string, value: string])[], label?: string): Html =>
+/** Labels with their values. One without a value is left out. */
+export const facts = (all: readonly (readonly [label: string, value: string | null])[], label?: string): Html =>
   table(
     [
       { label, width: 56, isMuted: true },
       { width: 44, align: 'right' },
     ],
-    all.map((cells) => ({ cells })),
-    3,
+    all.filter(([, value]) => value).map((cells) => ({ cells })),
+    DENSE,
   );

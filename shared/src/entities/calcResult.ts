@@ -4,31 +4,60 @@ import { financeRoles } from '../roles';
 import { payback } from '../solar/payback';
 import { sizeSystem, type SystemSize } from '../solar/sizing';
 import { invalid } from '../validation/check';
-import { decimal, limits, line, list, number, object, optionalId, percent, positive } from '../validation/fields';
+import {
+  choice,
+  decimal,
+  limits,
+  line,
+  list,
+  number,
+  object,
+  optionalId,
+  percent,
+  positive,
+  price,
+} from '../validation/fields';
 import { completeJobLink, jobFields, jobReferences } from './conversion';
 import type { Entity, Stored } from './entity';
 
+export const specificYield = number(500, 2500);
+export const tariff = positive(100_000);
+export const panelPower = number(1, 2000);
+
 /** What a savings forecast rests on, in a calculation or directly on a quote. */
 export const assumptionsSchema = object({
-  specificYield: number(500, 2500).required(),
-  tariff: positive(100_000).required(),
+  specificYield: specificYield.required(),
+  tariff: tariff.required(),
   annualTariffRise: percent().default(0),
   degradation: percent().lessThan(100).default(0),
   selfUsePct: percent().default(100),
   exportPrice: number(0, 100_000).default(0),
 });
 
+export const catalogueParts = ['panel', 'inverter'] as const;
+export type CataloguePart = (typeof catalogueParts)[number];
+
+export const MAX_COST_ITEMS = 50;
+
+export const costItemSchema = object({
+  label: line(limits.name).required(),
+  amount: decimal(0, limits.money, 2).moreThan(0).required(),
+  /** Marks the cost of the calculation's catalogue panels or inverter. */
+  part: choice(catalogueParts).optional(),
+  /** The part's catalogue price. The amount follows it until someone types another. */
+  unitPrice: price().optional(),
+});
+
+export type CostItem = InferType<typeof costItemSchema>;
+
 export const calcInputsSchema = assumptionsSchema.shape({
   monthlyKwh: positive(10_000_000).required(),
   panelId: optionalId(),
   /** Taken from the catalogue panel when left out. */
-  wattPeak: number(1, 2000).nullable().default(null),
+  wattPeak: panelPower.nullable().default(null),
   inverterId: optionalId(),
   panelCount: number(1, 1_000_000).integer().nullable().default(null),
-  costItems: list(
-    object({ label: line(limits.name).required(), amount: decimal(0, limits.money, 2).moreThan(0).required() }),
-    50,
-  ).min(1),
+  costItems: list(costItemSchema, MAX_COST_ITEMS).min(1),
 });
 
 export type CalcInputs = InferType<typeof calcInputsSchema>;
@@ -48,9 +77,12 @@ export const calcResultSchema = object({
 
 export type CalcResult = Stored<typeof calcResultSchema>;
 
+export const totalCostOf = (costItems: readonly Pick<CostItem, 'amount'>[]): number =>
+  roundMoney(sumOf(costItems, ({ amount }) => amount));
+
 export function calculate(inputs: CalcInputs & { wattPeak: number }): CalcOutputs {
   const size = sizeSystem(inputs);
-  const totalCost = roundMoney(sumOf(inputs.costItems, ({ amount }) => amount));
+  const totalCost = totalCostOf(inputs.costItems);
   const { paybackYears, years } = payback(size.annualKwh, totalCost, inputs);
   return { ...size, totalCost, annualSaving: years[0]!.saving, paybackYears };
 }

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import type { InferType } from 'yup';
+import { forecastGaps } from '../finance/quoteForecast';
 import { quoteTotals } from '../finance/quoteTotals';
 import { Refusal } from '../problems';
 import { financeRoles } from '../roles';
@@ -19,10 +20,16 @@ import {
   price,
 } from '../validation/fields';
 import { addDays } from '../dates';
-import { assumptionsSchema } from './calcResult';
+import type { Company } from './company';
 import { equipProject, jobFields, jobReferences, requireJobLink } from './conversion';
 import type { Entity, Stored } from './entity';
-import { MAX_QUOTE_LINES, quoteSnapshotSchema, takeSnapshot } from './quoteSnapshot';
+import {
+  MAX_QUOTE_LINES,
+  quoteAssumptionsSchema,
+  quoteSnapshotSchema,
+  takeSnapshot,
+  type QuoteSnapshot,
+} from './quoteSnapshot';
 import { MAX_QUANTITY } from './stockMove';
 
 export const quoteStatuses = ['draft', 'sent', 'accepted', 'rejected'] as const;
@@ -52,8 +59,8 @@ export const quoteSchema = object({
   terms: paragraphs(20_000).default(''),
   calcResultId: optionalId(),
   roofDesignId: optionalId(),
-  /** Used for the financial analysis when no calculation is linked. */
-  assumptions: assumptionsSchema.nullable().default(null),
+  /** Used when no calculation is linked. */
+  assumptions: quoteAssumptionsSchema.nullable().default(null),
   status: choice(quoteStatuses).default('draft'),
   statusChangedAt: instant().required(),
   snapshot: quoteSnapshotSchema.nullable().default(null),
@@ -81,9 +88,32 @@ const frozenFields = [...printedFields, 'calcResultId', 'roofDesignId', 'request
 export const quoteNumber = (year: number, code: string, count: number): string =>
   `Q-${year}-${code}-${String(count).padStart(3, '0')}`;
 
+/** What the company profile gives a quote that is started on this day. */
+export const quoteDefaults = (company: Company | undefined, today: string): Partial<Quote> =>
+  company
+    ? {
+        vatPct: company.defaultVatPct,
+        terms: company.quoteTerms,
+        validUntil: addDays(today, company.quoteValidityDays),
+      }
+    : {};
+
 /** Whether a sent quote has gone unanswered past its last valid day. */
 export const isExpired = ({ status, validUntil }: Pick<Quote, 'status' | 'validUntil'>, today: string): boolean =>
   status === 'sent' && validUntil !== null && validUntil < today;
+
+/** Why no customer should get this quote as it stands, if there is a reason. */
+export function sendObstacle(record: Quote, snapshot: QuoteSnapshot): 'noLines' | 'noForecast' | 'expired' | undefined {
+  if (!record.lines.length) return 'noLines';
+  if (record.showFinancials && Object.keys(forecastGaps(snapshot)).length) return 'noForecast';
+  return isExpired({ ...record, status: 'sent' }, snapshot.issuedOn) ? 'expired' : undefined;
+}
+
+/** A send carries all that the PDF printed, changed or not, so that no edit made elsewhere can slip beneath it. */
+export const sendPayload = (printed: Quote): Partial<Quote> => ({
+  ...Object.fromEntries(printedFields.map((field) => [field, printed[field]])),
+  status: 'sent',
+});
 
 export const quote: Entity<Quote> = {
   path: 'quotes',
@@ -101,15 +131,8 @@ export const quote: Entity<Quote> = {
   mentions: { lines: { to: 'stockItem', ids: ({ lines }) => lines.map(({ itemId }) => itemId) } },
   // The customer holds the PDF, so a send beats every edit to the draft.
   ruled: (patch) => (patch.status === 'sent' ? Object.keys(patch) : ['status']),
-  defaults(_payload, { actor, at, records }) {
-    const company = records.get('company', actor.companyId);
-    if (!company) return {};
-    return {
-      vatPct: company.defaultVatPct,
-      terms: company.quoteTerms,
-      validUntil: addDays(at.slice(0, 10), company.quoteValidityDays),
-    };
-  },
+  defaults: (_payload, { actor, at, records }) =>
+    quoteDefaults(records.get('company', actor.companyId), at.slice(0, 10)),
   rules(record, before, { at, records }) {
     const link = requireJobLink(record, records);
     if (!before && records.where('quote', 'number', record.number).length) throw new Refusal('quote_number_taken');

@@ -39,3 +39,7 @@ export function quoteTotals({ lines, discountPct, vatPct }: Priced): QuoteTotals
     total,
   };
 }
+
+/** Whether the lines, each rounded as it is printed, miss the subtotal by a cent or more. */
+export const hasRoundingGap = (lines: readonly PricedLine[]): boolean =>
+  !sumOf(lines, lineTotal).eq(roundMoney(sumOf(lines, exactAmount)));

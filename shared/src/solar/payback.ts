@@ -15,7 +15,8 @@ export interface SavingAssumptions {
 export interface Payback {
   /** `null` when it takes more than 30 years. */
   paybackYears: number | null;
-  years: { year: number; kwh: number; saving: number; cumulative: number }[];
+  /** `balance` is the cumulative saving less the cost. */
+  years: { year: number; kwh: number; saving: number; cumulative: number; balance: number }[];
 }
 
 const fraction = (pct: number): Big => Big(pct).times('0.01');
@@ -41,7 +42,13 @@ export function payback(annualKwh: number, totalCost: number, assumptions: Savin
         .toNumber();
     }
     cumulative = cumulative.plus(saving);
-    result.years.push({ year, kwh: kwh.toNumber(), saving: roundMoney(saving), cumulative: roundMoney(cumulative) });
+    result.years.push({
+      year,
+      kwh: kwh.toNumber(),
+      saving: roundMoney(saving),
+      cumulative: roundMoney(cumulative),
+      balance: roundMoney(cumulative.minus(totalCost)),
+    });
     kwh = kwh.times(Big(1).minus(fraction(assumptions.degradation))).prec(24);
     price = price.times(Big(1).plus(fraction(assumptions.annualTariffRise))).prec(24);
   }

@@ -19,6 +19,9 @@ export interface SystemSize {
 export const installedKwp = (panelCount: number, wattPeak: number): number =>
   Big(wattPeak).times(panelCount).div(1000).toNumber();
 
+export const annualProduction = (kwp: number, specificYield: number): number =>
+  Big(kwp).times(specificYield).toNumber();
+
 /** Sizes in exact decimals: in floating point, a need of exactly 14 panels can round up to 15. */
 export function sizeSystem(inputs: SizingInputs): SystemSize {
   const { monthlyKwh, specificYield, wattPeak } = inputs;
@@ -26,5 +29,5 @@ export function sizeSystem(inputs: SizingInputs): SystemSize {
     inputs.panelCount ??
     Big(monthlyKwh).times(12_000).div(Big(specificYield).times(wattPeak)).round(0, Big.roundUp).toNumber();
   const kwp = installedKwp(panelCount, wattPeak);
-  return { kwp, panelCount, annualKwh: Big(kwp).times(specificYield).toNumber() };
+  return { kwp, panelCount, annualKwh: annualProduction(kwp, specificYield) };
 }
