@@ -70,7 +70,7 @@ export class House extends Group {
 
     this.body = triangles([...surfaces, ...walls]);
     this.add(
-      matt(walls, roofColors.wall),
+      new Mesh(triangles(walls), new MeshLambertMaterial({ color: roofColors.wall, side: DoubleSide })),
       matt(surfaces, roofColors.tiles),
       matt(mounted.flat().flatMap(halves), roofColors.frame),
       strokes(rims, brand.orange, 2),

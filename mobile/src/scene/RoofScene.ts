@@ -1,4 +1,4 @@
-import { MathUtils, PerspectiveCamera, Scene, WebGLRenderer } from 'three';
+import { MathUtils, PerspectiveCamera, Scene, Vector3, WebGLRenderer } from 'three';
 import { OrbitControls } from 'three/addons/controls/OrbitControls.js';
 import { Ground } from './Ground';
 import { House } from './House';
@@ -7,13 +7,22 @@ import { Sky } from './Sky';
 
 const LEAST_RADIUS_M = 4;
 
-/** The view looks down on the house a little, and from the side enough to show its depth. */
-const VIEW = { fieldDeg: 22, fromZenithDeg: 63, asideDeg: 28, radii: 4.7, narrowestAspect: 1.2 };
+const VIEW = { fieldDeg: 18, radii: 6.5, narrowestAspect: 1.04 };
+
+/** From the side enough to show depth, and as low as still shows the panels, which keeps the sun above the house. */
+function firstViewpoint({ azimuthDeg, tiltDeg }: RoofModel['front']): Vector3 {
+  const elevationDeg = Math.max(17, 36 - tiltDeg);
+  return new Vector3().setFromSphericalCoords(
+    1,
+    MathUtils.degToRad(90 - elevationDeg),
+    MathUtils.degToRad(216 - azimuthDeg),
+  );
+}
 
 /** One roof, built once. It is drawn only when the sun, the view or the window has changed. */
 export class RoofScene {
   private readonly scene = new Scene();
-  private readonly sky = new Sky();
+  private readonly sky: Sky;
   private readonly house: House;
   private readonly ground: Ground;
   private readonly camera: PerspectiveCamera;
@@ -21,11 +30,13 @@ export class RoofScene {
   private isDrawDue = false;
 
   constructor(canvas: HTMLCanvasElement, context: WebGL2RenderingContext, model: RoofModel) {
-    const reaches = model.faces.flatMap(({ outline }) => outline.map((corner) => Math.hypot(...corner)));
-    const radiusM = 1.22 * Math.max(LEAST_RADIUS_M, ...reaches);
+    const corners = model.faces.flatMap(({ outline }) => outline);
+    const ridgeM = Math.max(0, ...corners.map(([, up]) => up));
+    const radiusM =
+      1.45 * Math.max(LEAST_RADIUS_M, ridgeM, ...corners.map(([east, , south]) => Math.hypot(east, south)));
     this.house = new House(model.faces);
     this.ground = new Ground(radiusM, model.compass, this.house.body);
-    this.sky.scale.setScalar(radiusM);
+    this.sky = new Sky(radiusM * 0.92, ridgeM);
     this.scene.add(this.house, this.ground, this.sky);
 
     this.renderer = new WebGLRenderer({ canvas, context, stencil: true });
@@ -34,14 +45,13 @@ export class RoofScene {
 
     const orbit = new OrbitControls(this.camera, canvas);
     Object.assign(orbit, {
-      minDistance: radiusM * 1.3,
+      minDistance: radiusM * 1.6,
       maxDistance: radiusM * 9,
       maxTargetRadius: radiusM,
       maxPolarAngle: Math.PI / 2,
     });
-    orbit.target.set(0, radiusM * 0.31, 0);
-    const [tilt, turn] = [VIEW.fromZenithDeg, 180 - model.frontAzimuthDeg + VIEW.asideDeg].map(MathUtils.degToRad);
-    this.camera.position.setFromSphericalCoords(radiusM * VIEW.radii, tilt!, turn!).add(orbit.target);
+    orbit.target.set(0, radiusM * 0.31 + ridgeM / 2, 0);
+    this.camera.position.copy(orbit.target).addScaledVector(firstViewpoint(model.front), radiusM * VIEW.radii);
     orbit.update();
 
     orbit.addEventListener('change', () => this.draw());

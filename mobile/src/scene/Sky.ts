@@ -14,19 +14,22 @@ const glow = painted(128, 128, (pen) => {
   pen.fillRect(0, 0, 128, 128);
 });
 
-/** The sun, its path and its light, on a dome of radius 1. The page's own background is the sky's colour. */
+/** The sun, its light, and its path on a dome over the roof. The page's own background is the sky's colour. */
 export class Sky extends Group {
+  private readonly dome = new Group();
   private readonly sun = new Sprite(new SpriteMaterial({ map: glow, depthWrite: false }));
   private readonly rays = new DirectionalLight('#FFF1DA');
   private readonly ambience = new HemisphereLight('#F2F6FF', '#66738F');
   private path = strokes([], roofColors.sunPath, 1.5);
 
-  constructor() {
+  constructor(radiusM: number, horizonM: number) {
     super();
+    this.dome.scale.setScalar(radiusM);
+    this.dome.position.y = horizonM;
     this.sun.scale.setScalar(0.34);
     // Light from one side tells the walls apart even at night.
     this.ambience.position.set(0.3, 1, 0.6);
-    this.add(this.sun, this.rays, this.ambience, this.path);
+    this.add(this.dome.add(this.sun, this.path), this.rays, this.ambience);
   }
 
   setPath(points: Vector[]): void {
@@ -35,7 +38,7 @@ export class Sky extends Group {
     this.path = strokes(points, roofColors.sunPath, 1.5);
     this.path.material.depthWrite = false;
     this.path.renderOrder = 1;
-    this.add(this.path);
+    this.dome.add(this.path);
   }
 
   light({ sun }: Light, daylight: number): void {

@@ -15,8 +15,8 @@ export interface RoofModel {
   faces: FaceModel[];
   /** The letters for north, east, south and west. */
   compass: string[];
-  /** The side from which the house is first seen. */
-  frontAzimuthDeg: number;
+  /** The face that the house is first seen from. */
+  front: { azimuthDeg: number; tiltDeg: number };
 }
 
 export interface Light {

@@ -9,7 +9,7 @@ import { flag, latitude, line, list, longitude, number, object, optionalId, posi
 import { jobFields, jobReferences, requireJobLink } from './conversion';
 import type { Entity, Reader, Stored } from './entity';
 
-const faceSchema = object({
+export const faceSchema = object({
   id: line(64).required(),
   /** The outline as seen from above. */
   polygon: list(tuple([longitude().required(), latitude().required()]).required(), roofLimits.corners),

@@ -13,6 +13,7 @@ export const roofProblems = {
   panel_specs_missing: [400, 'This panel needs a width, a height and a peak power in the catalogue.'],
   panel_too_small: [400, `A panel’s sides must be at least ${most.shortestPanelSideMm} mm. Check the catalogue.`],
   panel_crosses_setback: [400, 'A panel must not cross the setback line.'],
+  no_room_for_panels: [400, 'No panel fits on this face within its setback.'],
   panels_overlap: [400, 'Panels must not overlap.'],
 } as const;
 

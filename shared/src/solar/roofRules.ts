@@ -38,20 +38,24 @@ export const panelSpecsOf = ({ specs: { widthMm, heightMm, wattPeak } }: StockIt
 export const isTooSmall = ({ widthMm, heightMm }: PanelSpecs): boolean =>
   Math.min(widthMm, heightMm) < roofLimits.shortestPanelSideMm;
 
-/** Throws a `Refusal` for the first rule of geometry that the roof breaks. */
-export function checkRoof(roof: Roof): void {
-  const faceIds = new Set(roof.faces.map(({ id }) => id));
-  if (faceIds.size < roof.faces.length) throw invalid('faces', 'duplicate');
+export function checkFaces(roof: Roof): void {
+  if (roof.faces.length > roofLimits.faces) throw new Refusal('too_many_faces');
   for (const face of roof.faces) {
     const problem = faceProblem(roof, face);
     if (problem) throw new Refusal(problem);
   }
+}
 
-  if (!roof.panels.length) return;
+/** Throws a `Refusal` for the first rule of geometry that the roof breaks. */
+export function checkRoof(roof: Roof): void {
+  const faceIds = new Set(roof.faces.map(({ id }) => id));
+  if (faceIds.size < roof.faces.length) throw invalid('faces', 'duplicate');
+  checkFaces(roof);
+
   const stray = roof.panels.findIndex(({ faceId }) => !faceIds.has(faceId));
   if (stray >= 0) throw invalid(`panels[${stray}].faceId`, 'mismatch');
-  if (!roof.panelSpecs) throw new Refusal('panel_model_missing');
-  if (isTooSmall(roof.panelSpecs)) throw new Refusal('panel_too_small');
+  if (!roof.panelSpecs && roof.panels.length) throw new Refusal('panel_model_missing');
+  if (roof.panelSpecs && isTooSmall(roof.panelSpecs)) throw new Refusal('panel_too_small');
   const [misfit] = misfitsOf(roof).values();
   if (misfit) throw new Refusal(misfit);
 }

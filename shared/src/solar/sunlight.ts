@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../dates';
-import type { Face } from '../entities/roofDesign';
+import type { Face, Roof } from '../entities/roofDesign';
 import { atan2Deg, cosDeg, signedDeg, sinDeg } from './angles';
 import type { Position } from './ground';
 import { sunPosition, type SunPosition } from './sunPosition';
@@ -29,6 +29,11 @@ export const isShaded = (sun: SunPosition, face: Plane): boolean => !isUp(sun) |
 /** How squarely the sun meets a face, from 0 to 1, or `null` if the face is shaded. */
 export const exposureOf = (sun: SunPosition, face: Plane): number | null =>
   isShaded(sun, face) ? null : cosDeg(incidenceDeg(sun, face));
+
+export function litPanelCount({ faces, panels }: Roof, sun: SunPosition): number {
+  const litFaceIds = new Set(faces.filter((face) => !isShaded(sun, face)).map(({ id }) => id));
+  return panels.filter(({ faceId }) => litFaceIds.has(faceId)).length;
+}
 
 export const DAY_MINUTES = 24 * 60;
 const MINUTES_PER_DEG = DAY_MINUTES / 360;

@@ -14,5 +14,6 @@ export const germanRoofProblems: Record<RoofProblem, string> = {
   panel_specs_missing: 'Dieses Modul braucht im Katalog Breite, Höhe und Nennleistung.',
   panel_too_small: `Ein Modul muss je Seite mindestens ${most.shortestPanelSideMm} mm messen. Prüfen Sie den Katalog.`,
   panel_crosses_setback: 'Ein Modul darf nicht in den Randabstand ragen.',
+  no_room_for_panels: 'Mit diesem Randabstand passt kein Modul auf die Fläche.',
   panels_overlap: 'Module dürfen sich nicht überlappen.',
 };

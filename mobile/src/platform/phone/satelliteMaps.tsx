@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import { Text } from '../../components/Text';
 import type { ImageryProps, PinMapProps } from '../../services/roof';
-import { brand, space } from '../../theme/tokens';
+import { brand, size, space } from '../../theme/tokens';
 
 const ROOF_ZOOM = 19;
 const SETTLE_MS = 150;
@@ -107,8 +107,8 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   credit: {
     position: 'absolute',
-    bottom: 0,
-    left: 0,
+    bottom: size.control,
+    left: space.sm,
     paddingHorizontal: space.sm,
     color: brand.white,
     backgroundColor: brand.scrim,

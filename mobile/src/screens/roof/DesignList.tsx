@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { roofKwp, type RoofDesign } from '@sunrafter/shared/entities/roofDesign';
+import type { RoofDesign } from '@sunrafter/shared/entities/roofDesign';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,22 +10,20 @@ import { SyncMark } from '../../components/SyncMark';
 import { useFormat } from '../../hooks/useFormat';
 import { useJobRecords, type Job } from '../../hooks/useJob';
 import { PlanThumbnail } from './PlanThumbnail';
+import { useSizeText } from './useSizeText';
 
 /** A job's roof designs, and a way to add one. */
 export function DesignList({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const sizeText = useSizeText();
   const designs = useJobRecords('roofDesign', job);
 
   const row = (design: RoofDesign): ReactElement => (
     <ListRow
       leading={<PlanThumbnail roof={design} />}
-      title={
-        design.panels.length
-          ? t('roof.size', { count: design.panels.length, kwp: format.number(roofKwp(design)) })
-          : t('roof.noPanels')
-      }
+      title={sizeText(design)}
       subtitle={`${t('roof.faceCount', { count: design.faces.length })} · ${format.nearDay(design.updatedAt)}`}
       trailing={
         <>
