@@ -11,6 +11,7 @@ export const admin = defineTexts({
       summary_other: '{{count}} members, roles and invites',
       offline: 'Inviting someone, changing a role and removing a member need a connection.',
       you: '{{name}} (you)',
+      members: 'Members',
       former: 'Former members',
       role: 'Role',
       roleHint: {
@@ -34,7 +35,7 @@ export const admin = defineTexts({
     },
     invites: {
       title: 'Invites',
-      none: 'No invite is waiting for an answer.',
+      empty: { title: 'No open invites', message: 'An invite stays here until your colleague has joined.' },
       add: 'Invite a colleague',
       hint: 'They get a code by email, and join with it in the app.',
       send: 'Send invite',
@@ -142,6 +143,7 @@ export const admin = defineTexts({
       summary_other: '{{count}} Mitglieder, Rollen und Einladungen',
       offline: 'Zum Einladen, Ändern von Rollen und Entfernen von Mitgliedern ist eine Verbindung nötig.',
       you: '{{name}} (Sie)',
+      members: 'Mitglieder',
       former: 'Ehemalige Mitglieder',
       role: 'Rolle',
       roleHint: {
@@ -165,7 +167,7 @@ export const admin = defineTexts({
     },
     invites: {
       title: 'Einladungen',
-      none: 'Keine Einladung ist offen.',
+      empty: { title: 'Keine offenen Einladungen', message: 'Eine Einladung bleibt hier, bis sie angenommen wurde.' },
       add: 'Mitglied einladen',
       hint: 'An diese Adresse geht ein Code für den Beitritt in der App.',
       send: 'Einladung senden',

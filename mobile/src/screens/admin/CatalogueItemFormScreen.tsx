@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { itemKinds, type StockItem } from '@sunrafter/shared/entities/stockItem';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/Card';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -39,14 +39,6 @@ function ItemForm({ item, kind }: { item?: StockItem; kind: ItemKind }): ReactEl
     },
   });
   const unit = form.values.unit?.trim();
-
-  // Leaves only once the form has been reset, so that nobody is asked about edits to a deleted item.
-  const [isDeleted, setDeleted] = useState(false);
-  useEffect(() => void (isDeleted && navigation.goBack()), [isDeleted, navigation]);
-  function onDeleted(): void {
-    form.resetForm();
-    setDeleted(true);
-  }
 
   return (
     <FormScreen form={form} title={t(item ? 'admin.item.edit' : 'admin.item.add')}>
@@ -94,7 +86,7 @@ function ItemForm({ item, kind }: { item?: StockItem; kind: ItemKind }): ReactEl
           </Row>
         )}
       </Section>
-      {item && <RetireItem id={item.id} onDeleted={onDeleted} />}
+      {item && <RetireItem id={item.id} />}
     </FormScreen>
   );
 }

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/Rows';
 import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { itemIcons } from '../stock/itemIcons';
 import { specRows, specUnits } from './itemForm';
 
 export function CatalogueRow({ item, onPress }: { item: StockItem; onPress(): void }): ReactElement {
@@ -18,6 +19,7 @@ export function CatalogueRow({ item, onPress }: { item: StockItem; onPress(): vo
   return (
     <CardList>
       <ListRow
+        icon={itemIcons[kind]}
         title={name}
         subtitle={[t(`terms.itemKind.${kind}`), rating, sku].filter(Boolean).join(' · ')}
         trailing={

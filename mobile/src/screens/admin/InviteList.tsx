@@ -1,11 +1,12 @@
 import type { Invite } from '@sunrafter/shared/accounts/schemas';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/Badge';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/Confirm';
-import { Loading } from '../../components/EmptyState';
+import { EmptyState, Loading } from '../../components/EmptyState';
 import { Row, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -44,13 +45,7 @@ export function InviteList({ invites }: { invites: Invites }): ReactElement {
     );
   if (!invites.items) return <Loading />;
   if (!invites.items.length)
-    return (
-      <Card>
-        <Text variant="small" tone="muted">
-          {t('admin.invites.none')}
-        </Text>
-      </Card>
-    );
+    return <EmptyState icon={Mail} title={t('admin.invites.empty.title')} message={t('admin.invites.empty.message')} />;
 
   return (
     <Stack>

@@ -1,24 +1,22 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DeleteButton } from '../../components/form/DeleteButton';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toasts';
 import { useSave } from '../../hooks/useAttempt';
-import { useDelete } from '../../hooks/useDelete';
 import { useRecord } from '../../hooks/useRecords';
 import { useEditor } from '../../hooks/useServices';
 
 /** Archives, restores or deletes an item at once, apart from the form around it. */
-export function RetireItem({ id, onDeleted }: { id: string; onDeleted(): void }): ReactElement | null {
+export function RetireItem({ id }: { id: string }): ReactElement | null {
   const { t } = useTranslation();
   const item = useRecord('stockItem', id);
   const editor = useEditor();
   const save = useSave();
-  const remove = useDelete();
   if (!item) return null;
   const action = item.archived ? 'restore' : 'archive';
 
@@ -39,12 +37,7 @@ export function RetireItem({ id, onDeleted }: { id: string; onDeleted(): void })
           label={t(`admin.item.${action}.label`)}
           onPress={toggle}
         />
-        <Button
-          variant="danger"
-          icon={Trash}
-          label={t('common.delete')}
-          onPress={async () => (await remove('stockItem', id, item.name)) && onDeleted()}
-        />
+        <DeleteButton entity="stockItem" id={id} name={item.name} label={t('common.delete')} />
       </ButtonRow>
     </Card>
   );

@@ -11,6 +11,8 @@ export function useNotificationText(): (notification: Notification) => Alert {
     const replace = Object.fromEntries(
       Object.entries(params).map(([name, value]) => [name, typeof value === 'number' ? format.number(value) : value]),
     );
-    return { id, title: t(`notifications.kind.${kind}`), body: t(`notifications.text.${kind}`, { replace }) };
+    // A name such as "Smith & Co." brings its own full stop.
+    const body = t(`notifications.text.${kind}`, { replace }).replace(/\.\.$/, '.');
+    return { id, title: t(`notifications.kind.${kind}`), body };
   };
 }
