@@ -27,13 +27,20 @@ yup.setLocale({
     integer: issue('notWhole'),
   },
   array: { min: ({ min }) => issue('tooFew', min)(), max: ({ max }) => issue('tooMany', max)() },
+  tuple: { notType: issue('wrongType') },
 });
 
 export const limits = { name: 200, address: 500, notes: 10_000, money: 999_999_999 } as const;
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
-const EMAIL = /^[^\s@<>(),;:"\\]+@[^\s@<>(),;:"\\.]+(\.[^\s@<>(),;:"\\.]+)+$/;
+const EMAIL = /^[^@]+@[^@.]+(\.[^@.]+)+$/;
+/** These would let one address stand for several, or break out of a mail header. */
+const NOT_IN_EMAIL = /[\s\p{Cc}<>()[\],;:"\\]/u;
+/** Copying an address from a contact card or web page can bring these along unseen. */
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+/** No language stacks this many accents, and putting them in order takes minutes for a megabyte of them. */
+const ACCENT_PILE = /\p{M}{32}/u;
 /** NUL and halves of surrogate pairs do not survive UTF-8 storage. */
 const UNSTORABLE = /\0|[\ud800-\udbff](?![\udc00-\udfff])|(?:^|[^\ud800-\udbff])[\udc00-\udfff]/;
 
@@ -45,10 +52,11 @@ export const isInstant = (value: unknown): value is string =>
 export const isPlainObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-const asGiven = { coerce: false };
+/** yup's casts read this setting from the schema that they were made on, so setting it on a copy does nothing. */
+const asGiven = <S extends yup.Schema>(fresh: S): S => fresh.withMutation(() => fresh.clone({ coerce: false }));
 
 /** Text exactly as typed. */
-export const verbatim = () => yup.string().clone(asGiven);
+export const verbatim = () => asGiven(yup.string());
 
 /** Drops unknown keys up front, because yup takes one named `constructor` or `toString` for a field and throws. */
 export const object = <S extends yup.ObjectShape>(shape: S) =>
@@ -62,8 +70,8 @@ export const object = <S extends yup.ObjectShape>(shape: S) =>
 
 function tidied(tidy: (text: string) => string | null, fault: Issue['code'], isValid: (text: string) => boolean) {
   return verbatim()
-    .transform((given: unknown) => (typeof given === 'string' ? tidy(given.trim()) : given))
-    .test(fault, issue(fault), (value) => !value || isValid(value));
+    .transform((given: unknown) => (typeof given === 'string' && !ACCENT_PILE.test(given) ? tidy(given.trim()) : given))
+    .test(fault, issue(fault), (value) => !value || (!ACCENT_PILE.test(value) && isValid(value)));
 }
 
 const isStorable = (text: string): boolean => !UNSTORABLE.test(text);
@@ -83,9 +91,9 @@ export const paragraphs = (max: number = limits.notes) =>
 
 export const email = () =>
   tidied(
-    (text) => text.normalize().toLowerCase() || null,
+    (text) => text.normalize().replace(INVISIBLE, '').trim().toLowerCase() || null,
     'notAnEmail',
-    (text) => text.length <= 254 && EMAIL.test(text) && isStorable(text),
+    (text) => text.length <= 254 && EMAIL.test(text) && !NOT_IN_EMAIL.test(text) && isStorable(text),
   );
 
 export const phone = () => optionalLine(60).test('phone', issue('notAPhone'), (value) => !value || /\d/.test(value));
@@ -108,17 +116,15 @@ export const instant = () =>
   tidied((text) => (isInstant(text) ? new Date(text).toISOString() : text || null), 'notATime', isInstant);
 
 export const choice = <T extends string>(values: readonly T[]) =>
-  yup
-    .string<T>()
-    .clone(asGiven)
+  asGiven(yup.string<T>())
     .transform((given: unknown) =>
       typeof given === 'string' ? (values.find((v) => v.toLowerCase() === given.trim().toLowerCase()) ?? given) : given,
     )
     .oneOf(values);
 
-export const flag = (initial: boolean) => yup.boolean().clone(asGiven).default(initial);
+export const flag = (initial: boolean) => asGiven(yup.boolean()).default(initial);
 
-export const number = (min: number, max: number) => yup.number().clone(asGiven).min(min).max(max);
+export const number = (min: number, max: number) => asGiven(yup.number()).min(min).max(max);
 
 export const positive = (max: number) => number(0, max).moreThan(0);
 
