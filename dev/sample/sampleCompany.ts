@@ -1,21 +1,25 @@
+import { DAY_MS } from '@sunrafter/shared/dates';
 import type { Actor, Role } from '@sunrafter/shared/roles';
 import { admit, findAccount, foundCompany } from '../../server/src/auth/accounts';
 import { hashPassword } from '../../server/src/auth/secrets';
 import { noticeStaleRequests } from '../../server/src/notifications/staleRequests';
+import { Writer } from '../../server/src/records/Writer';
 import type { Services } from '../../server/src/services';
 import { authorOf } from './author';
 import { addFiles } from './files';
 import { logins, SAMPLE_PASSWORD } from './logins';
-import { addOffice } from './office';
+import { addOffice, OPENING_DAY } from './office';
 import { addProject } from './projects';
 import { addSale, jobFor } from './sales';
 import { stories } from './stories';
 import { Timeline, type Colleague } from './timeline';
 
 function addTeam(services: Services, passwordHash: string): Record<Colleague, Actor> {
+  const foundedAt = services.clock.now() + (OPENING_DAY - 1) * DAY_MS;
+  const writer = new Writer(services.db, { now: () => foundedAt }, {});
   const company = { name: 'Dreisam Solar GmbH', currency: 'EUR' };
-  const { companyId, memberId } = foundCompany(services, company, { ...logins.admin, passwordHash });
-  return services.writer.transact(companyId, (tx) => {
+  const { companyId, memberId } = foundCompany({ ...services, writer }, company, { ...logins.admin, passwordHash });
+  return writer.transact(companyId, (tx) => {
     const hire = (role: Role, person = logins[role]): Actor => ({
       id: admit(services.db, tx, { ...person, passwordHash }, role),
       companyId,

@@ -21,7 +21,7 @@ export class Timeline {
   ) {
     this.now = clock.now();
     // With a clock of its own, the notifications that a change raises are as old as the change.
-    this.writer = new Writer(db, { now: () => this.present }, notificationReactions);
+    this.writer = new Writer(db, { now: () => this.present }, notificationReactions(db));
   }
 
   moment(days: number, hour: number): string {

@@ -1,19 +1,21 @@
 import { setMaxListeners } from 'node:events';
-import { constants as zlib } from 'node:zlib';
 import { MINUTE_MS } from '@sunrafter/shared/dates';
 import { Refusal } from '@sunrafter/shared/problems';
 import { SERVER_TIME_HEADER, syncLimits } from '@sunrafter/shared/sync/wire';
-import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { accountRoutes } from './auth/accountRoutes';
 import { accountReactions } from './auth/accounts';
+import { forgetExpiredCodes } from './auth/codes';
 import { inviteRoutes } from './auth/inviteRoutes';
 import { signInRoutes } from './auth/signInRoutes';
+import { authenticate, forgetExpiredTokens } from './auth/signIns';
 import { fileReactions, fileRoutes } from './files/fileRoutes';
 import { geocodeRoutes } from './geocode/geocodeRoutes';
+import { hasBody, jsonBody } from './http/bodies';
 import { browserApp } from './http/browserApp';
+import { compressReplies } from './http/compression';
 import { answerWithProblem } from './http/errors';
 import { notificationReactions } from './notifications/reactions';
 import { noticeStaleRequests } from './notifications/staleRequests';
@@ -38,13 +40,11 @@ export interface Server {
   stop(): void;
 }
 
-/** Everything but an upload is JSON, whatever its Content-Type says, so no body is silently ignored. */
-const json = (limit: number): express.RequestHandler =>
-  express.json({ limit, type: ({ headers }) => !headers['content-type']?.startsWith('multipart/') });
+const ACCOUNT_BODY_BYTES = 16 * 1024;
 
 export function createServer({ appFolder, proxies = 0, ...dependencies }: ServerOptions): Server {
   const { db, clock, logger } = dependencies;
-  const reactions = { ...accountReactions(db), ...fileReactions(dependencies), ...notificationReactions };
+  const reactions = { ...accountReactions(db), ...fileReactions(dependencies), ...notificationReactions(db) };
   const services: Services = { ...dependencies, writer: new Writer(db, clock, reactions) };
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
@@ -60,11 +60,7 @@ export function createServer({ appFolder, proxies = 0, ...dependencies }: Server
       },
     }),
     helmet(),
-    compression({
-      level: 1,
-      chunkSize: 256 * 1024,
-      brotli: { chunkSize: 256 * 1024, params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
-    }),
+    compressReplies,
     (_req, res, next) => {
       res.set({ [SERVER_TIME_HEADER]: String(clock.now()), 'Cache-Control': 'no-store' });
       next();
@@ -72,24 +68,25 @@ export function createServer({ appFolder, proxies = 0, ...dependencies }: Server
   );
   app.get('/health', (_req, res) => void res.json({ ok: true }));
   if (appFolder) app.get('/', (_req, res) => res.redirect('/app/')).use('/app', browserApp(appFolder));
-  app.use('/auth', json(16 * 1024)).use(json(syncLimits.bodyBytes));
-  app.use(
-    syncRoutes(services, stopping.signal),
-    signInRoutes(services),
-    accountRoutes(services),
-    inviteRoutes(services),
-    fileRoutes(services),
-    geocodeRoutes(services),
-    restRoutes(services),
-  );
+  app.use('/auth', jsonBody(ACCOUNT_BODY_BYTES));
+  app.use(signInRoutes(services), accountRoutes(services), inviteRoutes(services), fileRoutes(services));
+  // Only a member gets to have megabytes parsed.
+  app.use((req, _res, next) => {
+    if (hasBody(req)) authenticate(services, req);
+    next();
+  });
+  app.use(jsonBody(syncLimits.bodyBytes));
+  app.use(syncRoutes(services, stopping.signal), geocodeRoutes(services), restRoutes(services));
   app.use((_req, _res, next) => next(new Refusal('not_found')));
   app.use(answerWithProblem);
 
   function runJobs(): void {
-    try {
-      noticeStaleRequests(services);
-    } catch (error) {
-      logger.error(error);
+    for (const job of [noticeStaleRequests, forgetExpiredCodes, forgetExpiredTokens]) {
+      try {
+        job(services);
+      } catch (error) {
+        logger.error(error);
+      }
     }
   }
   runJobs();

@@ -4,6 +4,8 @@ import Sqlite from 'better-sqlite3';
 
 const MIGRATIONS = new URL('migrations/', import.meta.url);
 const MAX_STATEMENTS = 2000;
+/** `secure_delete` overwrites what is deleted, so a customer's details do not linger in the file's free pages. */
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON'];
 
 /** A migrated SQLite database that prepares each statement once. */
 export class Database {
@@ -12,7 +14,7 @@ export class Database {
 
   constructor(file: string | Buffer) {
     this.sqlite = new Sqlite(file);
-    for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) this.sqlite.pragma(pragma);
+    for (const pragma of PRAGMAS) this.sqlite.pragma(pragma);
     this.migrate();
   }
 

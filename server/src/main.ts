@@ -1,8 +1,9 @@
-import { mkdirSync } from 'node:fs';
+import { isIPv6 } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import { createServer } from './createServer';
 import { Database } from './database';
+import { lockDataDir } from './dataLock';
 import { FileFolder } from './files/FileFolder';
 import { listen } from './http/listen';
 import { smtpMailer } from './mail/mailer';
@@ -10,7 +11,7 @@ import { dataPaths, readSettings } from './settings';
 
 async function main(): Promise<void> {
   const { port, host, dataDir, mail, proxies } = readSettings(process.env);
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const unlock = lockDataDir(dataDir);
   const paths = dataPaths(dataDir);
   const db = new Database(paths.database);
   const logger = pino();
@@ -23,16 +24,19 @@ async function main(): Promise<void> {
     mailer: mail && smtpMailer(mail.url, mail.from),
     appFolder: fileURLToPath(new URL('../../mobile/dist/web', import.meta.url)),
   });
-  const listener = await listen(server.app, port, host);
-  logger.info(`Sunrafter is listening on http://${host}:${listener.port}`);
+  const listener = await listen(server.app, port, host).catch(({ message }: Error) => {
+    throw new Error(`HOST (${host}) and PORT (${port}) cannot be used: ${message}`);
+  });
 
   async function shutDown(): Promise<void> {
     server.stop();
     await listener.close();
     db.close();
+    unlock();
   }
   let closing: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (closing ??= shutDown()));
+  logger.info(`Sunrafter is listening on http://${isIPv6(host) ? `[${host}]` : host}:${listener.port}`);
 }
 
 main().catch((error: Error) => {

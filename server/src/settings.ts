@@ -11,12 +11,18 @@ export interface Settings {
 
 const wholeNumber = (max: number, initial: number) => {
   const message = `\${path} must be a whole number from 0 to ${max}.`;
-  return number().typeError(message).integer(message).min(0, message).max(max, message).default(initial);
+  return number()
+    .transform((value: number, text: string) => (/^\d+$/.test(text) ? value : NaN))
+    .typeError(message)
+    .max(max, message)
+    .default(initial);
 };
 
 const schema = object({
   PORT: wholeNumber(65_535, 3000),
-  HOST: string().default('127.0.0.1'),
+  HOST: string()
+    .matches(/^([\w.-]+|[\da-f]*:[\da-f]*:[\w:.%]*)$/i, 'HOST must be an address such as 127.0.0.1, without a port.')
+    .default('127.0.0.1'),
   DATA_DIR: string().default('data'),
   SMTP_URL: string().test(
     'url',

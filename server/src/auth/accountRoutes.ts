@@ -15,12 +15,13 @@ import { CompanyRecords } from '../records/CompanyRecords';
 import type { Services } from '../services';
 import { findAccount, setPassword, unlockAccount } from './accounts';
 import { newCode, redeemCode, requireMailer, storeCode } from './codes';
-import { limitGuesses, limitPasswordChecks, limitResetMails } from './limits';
+import { guardGuesses, limitPasswordChecks, limitResetMails } from './limits';
 import { hashPassword } from './secrets';
 import { authenticate, startSignIn } from './signIns';
 
 export function accountRoutes(services: Services): Router {
   const { db, files, writer } = services;
+  const guardReset = guardGuesses();
   const limitChecks = limitPasswordChecks((req) => authenticate(services, req).id);
 
   async function confirmPassword(memberId: string, password: string, field: string): Promise<void> {
@@ -39,9 +40,9 @@ export function accountRoutes(services: Services): Router {
       storeCode(services, { id: randomUUID(), purpose: 'reset', email, companyId: null, role: null }, code);
       mailer.send({ to: email, ...messagesFor(req).reset(code) }).catch((error: unknown) => req.log.error(error));
     })
-    .post('/auth/reset-password', ...limitGuesses(), async (req, res) => {
+    .post('/auth/reset-password', async (req, res) => {
       const { email, code, password } = check(resetPasswordSchema, bodyFields(req));
-      const passwordHash = await hashPassword(password);
+      const passwordHash = await guardReset(req, res, () => hashPassword(password));
       redeemCode(services, 'reset', email, code);
       const account = findAccount(db, 'email', email);
       if (!account) throw new Refusal('member_removed');
@@ -66,6 +67,7 @@ export function accountRoutes(services: Services): Router {
         if (fold(companyName) !== fold(records.get('company', companyId)!.name))
           throw invalid('companyName', 'mismatch');
         db.run('DELETE FROM company_sequences WHERE company_id = ?', companyId);
+        writer.commits.emit(companyId);
         await files.remove(companyId);
       }
       res.status(204).end();

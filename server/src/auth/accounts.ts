@@ -70,10 +70,19 @@ export function foundCompany(
   });
 }
 
+/** Ends every other way into an account: its sign-ins, and a reset code that may lie in a mailbox. */
+function shutOut(db: Database, memberId: string, keptSignInId?: string): void {
+  db.run(
+    "DELETE FROM codes WHERE purpose = 'reset' AND email = (SELECT email FROM accounts WHERE member_id = ?)",
+    memberId,
+  );
+  endSignInsOf(db, memberId, keptSignInId);
+}
+
 export function setPassword(db: Database, memberId: string, passwordHash: string, keptSignInId?: string): void {
   db.transaction(() => {
     db.run('UPDATE accounts SET password_hash = ? WHERE member_id = ?', passwordHash, memberId);
-    endSignInsOf(db, memberId, keptSignInId);
+    shutOut(db, memberId, keptSignInId);
   });
 }
 
@@ -81,7 +90,7 @@ export function setPassword(db: Database, memberId: string, passwordHash: string
 export const accountReactions = (db: Database): Reactions => ({
   member(member) {
     if (!member || member.active) return;
+    shutOut(db, member.id);
     db.run('DELETE FROM accounts WHERE member_id = ?', member.id);
-    endSignInsOf(db, member.id);
   },
 });

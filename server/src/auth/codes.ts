@@ -6,6 +6,8 @@ import type { Dependencies } from '../services';
 import { digest, randomCode } from './secrets';
 
 const LIFE_MS = { invite: 7 * DAY_MS, reset: HOUR_MS };
+/** An expired invite stays on the Admin's list this long, to be resent. */
+const EXPIRED_INVITE_KEPT_MS = 30 * DAY_MS;
 export const MAX_WRONG_ATTEMPTS = 5;
 
 export interface CodeGrant {
@@ -37,6 +39,15 @@ export function storeCode({ db, clock }: Dependencies, grant: CodeGrant, code: s
     );
   });
   return expiresAt;
+}
+
+/** A code names someone's email, so it is not kept beyond its use. */
+export function forgetExpiredCodes({ db, clock }: Dependencies): void {
+  db.run(
+    "DELETE FROM codes WHERE expires_at + iif(purpose = 'invite', ?, 0) <= ?",
+    EXPIRED_INVITE_KEPT_MS,
+    clock.now(),
+  );
 }
 
 /** Uses a code up. A wrong one counts against every code that this email has for the purpose. */

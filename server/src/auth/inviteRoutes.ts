@@ -10,7 +10,7 @@ import { CompanyRecords } from '../records/CompanyRecords';
 import type { Services } from '../services';
 import { refuseTakenEmail } from './accounts';
 import { MAX_WRONG_ATTEMPTS, newCode, requireMailer, storeCode } from './codes';
-import { limitCalls } from './limits';
+import { limitInviteMails } from './limits';
 import { authenticate } from './signIns';
 
 type Invitee = Omit<Invite, 'expiresAt'>;
@@ -24,7 +24,7 @@ const inviteOf = ({ id, email, role }: Invitee, expiresAt: number): Invite => ({
 
 export function inviteRoutes(services: Services): Router {
   const { db } = services;
-  const limitMails = limitCalls(300, (req) => adminOf(req).companyId);
+  const limitMails = limitInviteMails((req) => adminOf(req).companyId);
 
   function adminOf(req: Request): Actor {
     const caller = authenticate(services, req);
@@ -58,11 +58,13 @@ export function inviteRoutes(services: Services): Router {
       req.log.error(error);
       throw new Refusal('mail_failed');
     });
+    // The caller may have been removed, or the company deleted, while the mail was on its way.
+    adminOf(req);
     return inviteOf(invitee, storeCode(services, { ...invitee, purpose: 'invite', companyId }, code));
   }
 
   return Router()
-    .post('/auth/invite', limitMails, async (req, res) => {
+    .post('/auth/invite', ...limitMails, async (req, res) => {
       res.status(201).json(await send(req, { id: randomUUID(), ...check(inviteSchema, bodyFields(req)) }));
     })
     .get('/auth/invites', (req, res) => {
@@ -74,7 +76,7 @@ export function inviteRoutes(services: Services): Router {
       );
       res.json({ items: rows.map((row) => inviteOf(row, row.expiresAt)) });
     })
-    .post('/auth/invites/:id/resend', limitMails, async (req, res) => {
+    .post('/auth/invites/:id/resend', ...limitMails, async (req, res) => {
       res.json(await send(req, find(req)));
     })
     .delete('/auth/invites/:id', (req, res) => {

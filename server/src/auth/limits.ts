@@ -1,22 +1,20 @@
+import { promisify } from 'node:util';
 import { MINUTE_MS } from '@sunrafter/shared/dates';
 import { Refusal } from '@sunrafter/shared/problems';
-import type { Request, RequestHandler } from 'express';
+import { check } from '@sunrafter/shared/validation/check';
+import { email } from '@sunrafter/shared/validation/fields';
+import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit, type Options } from 'express-rate-limit';
 import { bodyFields } from '../http/input';
 
-const clientOf = (req: Request): string => ipKeyGenerator(req.ip ?? '');
+type KeyOf = (req: Request) => string;
 
-function emailOf(req: Request): string {
-  const { email } = bodyFields(req);
-  return typeof email === 'string' ? email.trim().normalize().toLowerCase().slice(0, 254) : '';
-}
+const emailField = email().required();
+const emailOf: KeyOf = (req) => check(emailField, bodyFields(req).email, 'email');
+const clientOf: KeyOf = (req) => ipKeyGenerator(req.ip ?? '');
 
 /** Allows `limit` calls for each key in 15 minutes. */
-export const limitCalls = (
-  limit: number,
-  keyGenerator: (req: Request) => string,
-  options?: Partial<Options>,
-): RequestHandler =>
+const limitCalls = (limit: number, keyGenerator: KeyOf, options?: Partial<Options>): RequestHandler =>
   rateLimit({
     windowMs: 15 * MINUTE_MS,
     limit,
@@ -27,16 +25,37 @@ export const limitCalls = (
     ...options,
   });
 
-const failures = { skipSuccessfulRequests: true };
+const limitFailures = (limit: number, keyOf: KeyOf, options?: Partial<Options>): RequestHandler =>
+  limitCalls(limit, keyOf, { skipSuccessfulRequests: true, ...options });
 
-/** The tight limit is for one client on one email, so a stranger cannot cheaply lock its owner out. */
-export const limitGuesses = (): RequestHandler[] => [
-  limitCalls(10, (req) => `${clientOf(req)} ${emailOf(req)}`, failures),
-  limitCalls(100, emailOf, failures),
-  limitCalls(300, clientOf, failures),
-];
+/** Runs the slow hashing for a call that may be a guess, and withholds its result once there were too many. */
+export type GuessGuard = <T>(req: Request, res: Response, hash: () => Promise<T>) => Promise<T>;
 
-export const limitPasswordChecks = (memberOf: (req: Request) => string): RequestHandler =>
-  limitCalls(10, memberOf, failures);
+/**
+ * The tight limit is for one client on one email, so a stranger cannot cheaply lock its owner out. A call counts as
+ * failed until it has succeeded, so that limit comes after the hashing, where right passwords do not pile up.
+ */
+export function guardGuesses(): GuessGuard {
+  const perClient = promisify(limitFailures(300, clientOf));
+  const perClientAndEmail = promisify(limitFailures(10, (req) => `${clientOf(req)} ${emailOf(req)}`));
+  const perEmail = promisify(limitFailures(100, emailOf));
+  return async (req, res, hash) => {
+    await perClient(req, res);
+    const result = await hash();
+    await perClientAndEmail(req, res);
+    await perEmail(req, res);
+    return result;
+  };
+}
+
+/** A form that is refused as invalid never gets as far as the password, and is no guess. */
+export const limitPasswordChecks = (memberOf: KeyOf): RequestHandler =>
+  limitFailures(10, memberOf, { requestWasSuccessful: (_req, res) => res.statusCode <= 400 });
 
 export const limitResetMails = (): RequestHandler[] => [limitCalls(5, emailOf), limitCalls(100, clientOf)];
+
+/** Anyone may found companies, so a limit for each company alone would not stop a spammer. */
+export const limitInviteMails = (companyOf: KeyOf): RequestHandler[] => [
+  limitCalls(300, companyOf),
+  limitCalls(1000, clientOf),
+];

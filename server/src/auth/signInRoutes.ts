@@ -6,23 +6,23 @@ import {
   type Session,
 } from '@sunrafter/shared/accounts/schemas';
 import { Refusal } from '@sunrafter/shared/problems';
-import type { Fields } from '@sunrafter/shared/sync/wire';
 import { check } from '@sunrafter/shared/validation/check';
-import { Router } from 'express';
+import { Router, type Request, type Response } from 'express';
 import { bodyFields } from '../http/input';
 import type { Services } from '../services';
 import { admit, foundCompany, refuseTakenEmail, unlockAccount } from './accounts';
 import { redeemCode } from './codes';
-import { limitGuesses } from './limits';
+import { guardGuesses } from './limits';
 import { hashPassword } from './secrets';
 import { authenticate, endSignIn, refreshSignIn, startSignIn } from './signIns';
 
 export function signInRoutes(services: Services): Router {
   const { db, writer } = services;
+  const [guardSignUp, guardLogin] = [guardGuesses(), guardGuesses()];
 
-  async function createCompany(body: Fields): Promise<Session> {
-    const { companyName, currency, password, ...person } = check(createCompanySchema, body);
-    const passwordHash = await hashPassword(password);
+  async function createCompany(req: Request, res: Response): Promise<Session> {
+    const { companyName, currency, password, ...person } = check(createCompanySchema, bodyFields(req));
+    const passwordHash = await guardSignUp(req, res, () => hashPassword(password));
     refuseTakenEmail(db, person.email);
     const { companyId, memberId } = foundCompany(
       services,
@@ -32,9 +32,9 @@ export function signInRoutes(services: Services): Router {
     return startSignIn(services, companyId, memberId);
   }
 
-  async function joinCompany(body: Fields): Promise<Session> {
-    const { inviteCode, password, ...person } = check(joinCompanySchema, body);
-    const passwordHash = await hashPassword(password);
+  async function joinCompany(req: Request, res: Response): Promise<Session> {
+    const { inviteCode, password, ...person } = check(joinCompanySchema, bodyFields(req));
+    const passwordHash = await guardSignUp(req, res, () => hashPassword(password));
     refuseTakenEmail(db, person.email);
     const { companyId, role } = redeemCode(services, 'invite', person.email, inviteCode);
     const memberId = writer.transact(companyId!, (tx) => admit(db, tx, { ...person, passwordHash }, role!));
@@ -42,13 +42,14 @@ export function signInRoutes(services: Services): Router {
   }
 
   return Router()
-    .post('/auth/signup', ...limitGuesses(), async (req, res) => {
-      const body = bodyFields(req);
-      res.status(201).json(await (body.inviteCode == null ? createCompany(body) : joinCompany(body)));
+    .post('/auth/signup', async (req, res) => {
+      const { inviteCode, companyName } = bodyFields(req);
+      const isJoining = companyName ? Boolean(inviteCode) : inviteCode != null;
+      res.status(201).json(await (isJoining ? joinCompany : createCompany)(req, res));
     })
-    .post('/auth/login', ...limitGuesses(), async (req, res) => {
+    .post('/auth/login', async (req, res) => {
       const { email, password } = check(loginSchema, bodyFields(req));
-      const account = await unlockAccount(db, 'email', email, password);
+      const account = await guardLogin(req, res, () => unlockAccount(db, 'email', email, password));
       if (!account) throw new Refusal('wrong_credentials');
       res.json(startSignIn(services, account.companyId, account.memberId));
     })

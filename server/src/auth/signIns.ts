@@ -47,7 +47,6 @@ function issueTokens({ db, clock }: Dependencies, signIn: SignIn, secret: string
        ON CONFLICT (id) DO UPDATE SET generation = @generation, expires_at = @expiresAt`,
       { ...signIn, expiresAt: now + IDLE_LIFE_MS },
     );
-    db.run('DELETE FROM access_tokens WHERE sign_in_id = ? AND expires_at <= ?', signIn.id, now);
     db.run(
       'INSERT INTO access_tokens (token_hash, sign_in_id, expires_at) VALUES (?, ?, ?)',
       digest(token),
@@ -119,6 +118,10 @@ export function authenticate({ db, clock }: Dependencies, req: Request): Caller 
   );
   if (!caller) throw new Refusal('unauthenticated');
   return caller;
+}
+
+export function forgetExpiredTokens({ db, clock }: Dependencies): void {
+  db.run('DELETE FROM access_tokens WHERE expires_at <= ?', clock.now());
 }
 
 export function endSignIn(db: Database, signInId: string): void {

@@ -4,6 +4,12 @@ import { dirname, join, resolve } from 'node:path';
 
 export const thumbnailKey = (storageKey: string): string => `${storageKey}-thumbnail`;
 
+/** Resolves once the file's bytes would survive a power cut. */
+export async function flush(path: string): Promise<void> {
+  const file = await open(path, 'r+');
+  await file.sync().finally(() => file.close());
+}
+
 /** Uploaded bytes on disk, under keys that the server makes up: `<company id>/<random id>`. */
 export class FileFolder {
   readonly root: string;
@@ -17,10 +23,8 @@ export class FileFolder {
     mkdirSync(this.incoming, { recursive: true });
   }
 
-  /** Resolves once the bytes would survive a power cut. */
   async keep(incomingPath: string, key: string): Promise<void> {
-    const file = await open(incomingPath, 'r+');
-    await file.sync().finally(() => file.close());
+    await flush(incomingPath);
     const path = join(this.root, key);
     await mkdir(dirname(path), { recursive: true });
     await rename(incomingPath, path);

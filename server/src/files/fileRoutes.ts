@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import { inertType, MAX_FILE_BYTES, type FileRecord } from '@sunrafter/shared/entities/fileRecord';
+import { fileRecordSchema, inertType, MAX_FILE_BYTES, type FileRecord } from '@sunrafter/shared/entities/fileRecord';
 import { Refusal } from '@sunrafter/shared/problems';
+import type { Fields } from '@sunrafter/shared/sync/wire';
 import { check, invalid } from '@sunrafter/shared/validation/check';
 import { object, optionalId, optionalLine } from '@sunrafter/shared/validation/fields';
 import { Router, type Request, type Response } from 'express';
 import multer from 'multer';
+import type { InferType } from 'yup';
 import { authenticate } from '../auth/signIns';
+import { refuseDeclaredOver } from '../http/bodies';
 import { pathId, queryText } from '../http/input';
 import { CompanyRecords } from '../records/CompanyRecords';
 import { requireEpoch } from '../records/epoch';
@@ -16,6 +19,8 @@ import type { Dependencies, Services } from '../services';
 import { thumbnailKey } from './FileFolder';
 
 const MAX_THUMBNAIL_BYTES = 256 * 1024;
+/** The largest file and thumbnail, and as much again as a thumbnail for fields and headers. */
+const MAX_FORM_BYTES = MAX_FILE_BYTES + 2 * MAX_THUMBNAIL_BYTES;
 
 const formSchema = object({
   id: optionalId(),
@@ -28,6 +33,14 @@ const formSchema = object({
   quoteId: optionalId(),
 });
 
+/** A misspelt owner must not pass for none, which would make the file the company's logo. */
+function readForm(fields: Fields): InferType<typeof formSchema> {
+  const known = [...Object.keys(formSchema.fields), ...Object.keys(fileRecordSchema.fields), 'companyId'];
+  const unknown = Object.keys(fields).find((field) => !known.includes(field));
+  if (unknown !== undefined) throw invalid(unknown.slice(0, 64), 'unknownField');
+  return check(formSchema, fields);
+}
+
 type Parts = Partial<Record<'file' | 'thumbnail', Express.Multer.File[]>>;
 
 export function fileRoutes(services: Services): Router {
@@ -36,7 +49,7 @@ export function fileRoutes(services: Services): Router {
     multer({
       dest: files.incoming,
       defParamCharset: 'utf8',
-      limits: { fileSize: MAX_FILE_BYTES + 1, fields: 20, fieldSize: 2048 },
+      limits: { fileSize: MAX_FILE_BYTES, parts: 20, fieldSize: 2048, fieldNestingDepth: 0 },
     }).fields([
       { name: 'file', maxCount: 1 },
       { name: 'thumbnail', maxCount: 1 },
@@ -54,9 +67,8 @@ export function fileRoutes(services: Services): Router {
 
   async function store(req: Request, { file: [file] = [], thumbnail: [thumbnail] = [] }: Parts): Promise<FileRecord> {
     if (!file) throw invalid('file', 'required');
-    if (file.size > MAX_FILE_BYTES) throw new Refusal('file_too_large');
     if (thumbnail && thumbnail.size > MAX_THUMBNAIL_BYTES) throw invalid('thumbnail', 'atMost', MAX_THUMBNAIL_BYTES);
-    const { id, device, name, ...links } = check(formSchema, { ...req.body });
+    const { id, device, name, ...links } = readForm({ ...req.body });
     const actor = authenticate(services, req);
     requireEpoch(db, queryText(req, 'epoch'));
     const recordId = id ?? randomUUID();
@@ -94,12 +106,13 @@ export function fileRoutes(services: Services): Router {
   }
 
   function serve(res: Response, key: string, name: string, mime: string): void {
-    res.attachment(name).type(inertType(mime));
+    // Compressing would cost a download its length, and gain little on photos and PDFs.
+    res.attachment(name).type(inertType(mime)).append('Cache-Control', 'no-transform');
     res.set('Content-Security-Policy', "sandbox; default-src 'none'").sendFile(key, { root: files.root });
   }
 
   return Router()
-    .post('/files', async (req, res) => {
+    .post('/files', refuseDeclaredOver(MAX_FORM_BYTES, 'file_too_large'), async (req, res) => {
       authenticate(services, req);
       const parts = await receive(req, res);
       const discardParts = (): Promise<unknown> =>

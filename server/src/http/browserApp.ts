@@ -1,4 +1,5 @@
-import { extname } from 'node:path';
+import { existsSync } from 'node:fs';
+import { extname, join } from 'node:path';
 import express, { Router } from 'express';
 import helmet from 'helmet';
 
@@ -24,6 +25,7 @@ export function browserApp(folder: string): Router {
     .use(express.static(folder))
     .get('/{*screen}', (req, res, next) => {
       if (extname(req.path)) next();
-      else res.sendFile('index.html', { root: folder });
+      else if (existsSync(join(folder, 'index.html'))) res.sendFile('index.html', { root: folder });
+      else res.status(404).type('text').send('The browser app has not been built. Run "npm run build".');
     });
 }

@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { Refusal } from '@sunrafter/shared/problems';
 import type { ErrorRequestHandler } from 'express';
 
@@ -14,5 +15,8 @@ export const answerWithProblem: ErrorRequestHandler = (error, req, res, next) =>
   if (refusal.code === 'server_error') req.log.error(error);
   if (res.headersSent) return next(error);
   res.removeHeader('Content-Disposition');
-  res.status(refusal.status).type('json').json({ error: refusal.toProblem() });
+  const body = Buffer.from(JSON.stringify({ error: refusal.toProblem() }));
+  res.status(refusal.status).type('json').set('Content-Length', String(body.length)).write(body);
+  // Closing the connection on a caller who is still sending would give them a broken pipe in place of the answer.
+  finished(req.resume(), () => res.end());
 };

@@ -22,7 +22,7 @@ export function smtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from, textEncoding: 'quoted-printable' });
     },
   };
 }

@@ -181,7 +181,7 @@ CREATE TABLE tasks (
 ) STRICT;
 CREATE INDEX tasks_by_company ON tasks (company_id);
 CREATE INDEX tasks_by_version ON tasks (company_id, version, bytes);
-CREATE INDEX tasks_by_project ON tasks (project_id);
+CREATE INDEX tasks_by_project ON tasks (project_id, status);
 
 CREATE TABLE files (
   id TEXT NOT NULL PRIMARY KEY,
@@ -270,7 +270,7 @@ CREATE TABLE stock_moves (
 ) STRICT;
 CREATE INDEX stock_moves_by_company ON stock_moves (company_id);
 CREATE INDEX stock_moves_by_version ON stock_moves (company_id, version, bytes);
-CREATE INDEX stock_moves_by_item ON stock_moves (item_id);
+CREATE INDEX stock_moves_by_item ON stock_moves (item_id, delta);
 CREATE INDEX stock_moves_by_project ON stock_moves (project_id);
 
 CREATE TABLE calc_results (

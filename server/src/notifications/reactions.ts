@@ -1,6 +1,7 @@
 import { isLowStock } from '@sunrafter/shared/entities/stockItem';
-import { quantityOf } from '@sunrafter/shared/entities/stockMove';
 import type { Actor } from '@sunrafter/shared/roles';
+import type { Database } from '../database';
+import { stockOf } from '../records/derivedValues';
 import type { Reactions, Transaction } from '../records/Writer';
 import { adminIds, notify } from './notify';
 
@@ -15,7 +16,7 @@ function newAssignee(record: Assignable | null, before: Assignable | undefined, 
 const nameOf = (tx: Transaction, entity: 'member' | 'customer' | 'project', id: string): string =>
   tx.get(entity, id)?.name ?? '';
 
-export const notificationReactions: Reactions = {
+export const notificationReactions = (db: Database): Reactions => ({
   request(request, before, tx, actor) {
     const assigneeId = newAssignee(request, before, actor);
     if (!request || !assigneeId) return;
@@ -35,7 +36,7 @@ export const notificationReactions: Reactions = {
   stockMove(move, before, tx) {
     if (!move || before || move.delta > 0) return;
     const item = tx.get('stockItem', move.itemId)!;
-    const qty = quantityOf(tx.where('stockMove', 'itemId', item.id));
+    const qty = stockOf(db, item.id);
     if (isLowStock(item, qty)) {
       notify(tx, adminIds(tx), {
         kind: 'low_stock',
@@ -45,4 +46,4 @@ export const notificationReactions: Reactions = {
       });
     }
   },
-};
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { entities, entityNames, type EntityName } from '@sunrafter/shared/entities';
 import { can, hiddenFields } from '@sunrafter/shared/entities/access';
 import { projectIdFor } from '@sunrafter/shared/entities/conversion';
-import type { AnyRecord, Reader } from '@sunrafter/shared/entities/entity';
+import type { AnyRecord } from '@sunrafter/shared/entities/entity';
 import { Refusal } from '@sunrafter/shared/problems';
 import type { Actor } from '@sunrafter/shared/roles';
 import type { Fields, Intent } from '@sunrafter/shared/sync/wire';
@@ -10,18 +10,19 @@ import { check } from '@sunrafter/shared/validation/check';
 import { optionalId } from '@sunrafter/shared/validation/fields';
 import { Router, type Request } from 'express';
 import { authenticate } from '../auth/signIns';
+import type { Database } from '../database';
 import { bodyFields, pathId, queryInteger } from '../http/input';
 import type { Services } from '../services';
 import { CompanyRecords } from './CompanyRecords';
+import { derivedValues } from './derivedValues';
 import { tables, visibleRows } from './tables';
 
 const DEFAULT_PAGE = 100;
 const LARGEST_PAGE = 1000;
 
 /** A record as this member gets it: with derived values, and without what the role must not see. */
-function present(actor: Actor, entity: EntityName, record: AnyRecord, records: Reader): Fields {
-  const reply: Fields = { ...record };
-  for (const [field, derive] of Object.entries(entities[entity].derived ?? {})) reply[field] = derive(record, records);
+function present(db: Database, actor: Actor, entity: EntityName, record: AnyRecord): Fields {
+  const reply: Fields = { ...record, ...derivedValues[entity]?.(record as never, db) };
   for (const field of hiddenFields(entity, actor.role)) delete reply[field];
   return reply;
 }
@@ -31,8 +32,7 @@ export function restRoutes(services: Services): Router {
   const router = Router();
 
   function read(actor: Actor, entity: EntityName, id: string): Fields {
-    const records = new CompanyRecords(db, actor.companyId);
-    return present(actor, entity, records.getAs(actor, entity, id), records);
+    return present(db, actor, entity, new CompanyRecords(db, actor.companyId).getAs(actor, entity, id));
   }
 
   function write(actor: Actor, intent: Intent): void {
@@ -49,9 +49,8 @@ export function restRoutes(services: Services): Router {
        WHERE ${visibleRows(entity, actor.role)} AND rowid > @after ORDER BY rowid LIMIT @limit + 1`,
       { ...actor, after, limit },
     );
-    const records = new CompanyRecords(db, actor.companyId);
     return {
-      items: rows.slice(0, limit).map(({ json }) => present(actor, entity, JSON.parse(json) as AnyRecord, records)),
+      items: rows.slice(0, limit).map(({ json }) => present(db, actor, entity, JSON.parse(json) as AnyRecord)),
       nextCursor: rows.length > limit ? String(rows[limit - 1]!.rowid) : null,
     };
   }
