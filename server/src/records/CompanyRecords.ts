@@ -1,15 +1,20 @@
 import type { EntityName, RecordOf } from '@sunrafter/shared/entities';
 import { can } from '@sunrafter/shared/entities/access';
 import type { AnyRecord, Reader } from '@sunrafter/shared/entities/entity';
-import { ensure } from '@sunrafter/shared/memoize';
+import { ensure, memoize } from '@sunrafter/shared/memoize';
 import { Refusal } from '@sunrafter/shared/problems';
 import type { Actor } from '@sunrafter/shared/roles';
 import type { History, Write } from '@sunrafter/shared/sync/applyChange';
 import type { Stamps } from '@sunrafter/shared/sync/merge';
 import type { Database } from '../database';
-import { columnName, tables } from './tables';
+import { columnName, tables, type Table } from './tables';
 
 type Loaded = [record: AnyRecord, stamps: Stamps] | null;
+
+const loadQuery = memoize(
+  ({ name, asJson }: Table) =>
+    `SELECT json_array(${asJson}, json(stamps)) FROM ${name} WHERE id = ? AND company_id = ?`,
+);
 
 /** One company's records in SQLite. It remembers what it has read, so it serves one call and is then dropped. */
 export class CompanyRecords implements Reader, History {
@@ -80,15 +85,10 @@ export class CompanyRecords implements Reader, History {
   }
 
   private load(entity: EntityName, id: string): Loaded {
-    return ensure(this.loaded, entity + id, () => {
-      const { name, asJson } = tables[entity];
-      return JSON.parse(
-        this.db.value(
-          `SELECT json_array(${asJson}, json(stamps)) FROM ${name} WHERE id = ? AND company_id = ?`,
-          id,
-          this.companyId,
-        ) ?? 'null',
-      ) as Loaded;
-    });
+    return ensure(
+      this.loaded,
+      entity + id,
+      () => JSON.parse(this.db.value(loadQuery(tables[entity]), id, this.companyId) ?? 'null') as Loaded,
+    );
   }
 }

@@ -31,10 +31,12 @@ export function applyItemOps(items: readonly Item[], { add = [], edit = [], remo
   return withoutRepeats([...kept, ...add]);
 }
 
-export const differingFields = (before: Fields, after: Fields): Fields =>
-  Object.fromEntries(
-    Object.entries(after).filter(([field, value]) => value !== undefined && !isEqual(value, before[field])),
-  );
+export function differingFields(before: Fields, after: Fields): Fields {
+  const differing: Fields = {};
+  for (const field in after)
+    if (after[field] !== undefined && !isEqual(after[field], before[field])) differing[field] = after[field];
+  return differing;
+}
 
 /** The operations that turn one list into the other, or `undefined` if only the order differs. */
 export function diffItems(before: readonly Item[], after: readonly Item[]): ItemOps | undefined {

@@ -45,8 +45,11 @@ interface Slot {
 export const isUnseenBy = ({ stamp: own, seenSeq }: Author, { seq, device }: Stamp): boolean =>
   seenSeq !== null && seq > seenSeq && (!device || device !== own.device);
 
-const pick = (source: Fields, fields: string[]): Fields =>
-  Object.fromEntries(fields.filter((field) => field in source).map((field) => [field, source[field]]));
+function pick(source: Fields, fields: string[]): Fields {
+  const picked: Fields = {};
+  for (const field of fields) if (field in source) picked[field] = source[field];
+  return picked;
+}
 
 function itemSlots(field: string, { add = [], edit = [], remove = [] }: ItemOps): Slot[] {
   const slot = (item: Item, ops: ItemOps, property?: string): Slot => ({
