@@ -26,7 +26,7 @@ test('the editor saves a checklist item that was typed but not added', async ({ 
   const [task] = await installer.list('/tasks');
   await installer.patch(`/tasks/${task.id}`, { checklist: [task.checklist[0], { ...task.checklist[1], done: true }] });
   await button(page, 'Save').click();
-  await expect(text(page, /2 of 2 ticked/)).toBeVisible();
+  await expect(text(page, /2\/2\sticked/)).toBeVisible();
 
   await button(page, /^Fit the panels/).click();
   await button(page, 'Remove Rails').click();

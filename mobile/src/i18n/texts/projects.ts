@@ -79,7 +79,7 @@ export const projects = defineTexts({
     team: 'Team',
     noTeam: 'Noch kein Team',
     size: 'Anlagengröße',
-    requestOf: 'Erfasst am {{day}}',
+    requestOf: 'Vom {{day}}',
     sections: {
       label: 'Auftragsblatt',
       tasks: 'Aufgaben',

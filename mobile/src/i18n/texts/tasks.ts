@@ -13,7 +13,7 @@ export const tasks = defineTexts({
     dueDate: 'Due date',
     status: 'Status',
     wasDue: 'Was due {{day}}',
-    ticked: '{{done}} of {{all}} ticked',
+    ticked: '{{done}}/{{all}}\u00a0ticked',
     checklist: {
       label: 'Checklist',
       item: 'Checklist item {{number}}',
@@ -60,7 +60,7 @@ export const tasks = defineTexts({
     dueDate: 'Fällig am',
     status: 'Status',
     wasDue: 'Fällig seit {{day}}',
-    ticked: '{{done}} von {{all}} abgehakt',
+    ticked: '{{done}}/{{all}}\u00a0Punkte',
     checklist: {
       label: 'Checkliste',
       item: 'Punkt {{number}} der Checkliste',

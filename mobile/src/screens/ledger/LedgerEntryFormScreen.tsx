@@ -30,7 +30,7 @@ function EntryForm({ entry, start }: { entry?: LedgerEntry; start: Partial<Ledge
     initialValues: valuesOf(schema, entry ?? start),
     async onSubmit(values) {
       await editor.save(entry ? editor.update('ledgerEntry', entry, values) : editor.create('ledgerEntry', values));
-      showToast(t('common.saved'));
+      showToast(t('ledger.savedIn', { month: format.month(values.date) }));
       navigation.goBack();
     },
   });

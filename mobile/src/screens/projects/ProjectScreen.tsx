@@ -16,6 +16,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useActor } from '../../hooks/useStore';
 import { kwpText } from '../../i18n/solar';
 import type { ScreenProps } from '../../navigation/routes';
+import { LogAction } from '../customers/LogList';
 import { ProjectFacts } from './ProjectFacts';
 import { ProjectSections } from './ProjectSections';
 import { StageCard } from './StageCard';
@@ -45,12 +46,14 @@ function JobSheet({ project }: { project: Project }): ReactElement {
         />
       }
     >
-      <ContactActions customer={customer} site={project} />
+      <ContactActions customer={customer} site={project}>
+        <LogAction customerId={project.customerId} />
+      </ContactActions>
       <StageCard project={project} />
       <ProjectFacts project={project} customer={customer} />
       <ProjectSections project={project} />
       {can(actor, 'delete', 'project') && (
-        <Button variant="link" icon={Trash} label={t('projects.delete')} onPress={deleteProject} />
+        <Button variant="danger" icon={Trash} label={t('projects.delete')} onPress={deleteProject} />
       )}
     </Screen>
   );

@@ -2,15 +2,14 @@ import { projectStages, type Project, type ProjectStage } from '@sunrafter/share
 import { isOpenTask } from '@sunrafter/shared/entities/task';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../components/Confirm';
 import { PickerSheet } from '../../components/PickerSheet';
+import { StatusDot } from '../../components/StatusDot';
 import { showToast } from '../../components/Toasts';
 import { useSave } from '../../hooks/useAttempt';
 import { useRelated } from '../../hooks/useRecords';
 import { useEditor } from '../../hooks/useServices';
 import { useStatusNames } from '../../hooks/useStatusNames';
-import { radius, space, statusColors } from '../../theme/tokens';
 
 const choices = projectStages.map((id) => ({ id }));
 
@@ -44,12 +43,10 @@ export function StageSheet({ project, onClose }: { project: Project; onClose(): 
       selectedId={project.stage}
       describe={({ id }) => ({
         title: stageName(id),
-        leading: <View style={[styles.dot, { backgroundColor: statusColors[id] }]} />,
+        leading: <StatusDot status={id} />,
       })}
       onPick={({ id }) => moveTo(id)}
       onClose={onClose}
     />
   );
 }
-
-const styles = StyleSheet.create({ dot: { width: space.md, height: space.md, borderRadius: radius.pill } });
