@@ -21,8 +21,10 @@ export const keyOf = (item: Item): string => nameOf(item).toLowerCase();
 export const findItem = (items: readonly Item[], wanted: Item): Item | undefined =>
   items.find((item) => keyOf(item) === keyOf(wanted));
 
-export const withoutRepeats = (items: readonly Item[]): Item[] =>
-  items.filter((item, index) => items.findIndex((other) => keyOf(other) === keyOf(item)) === index);
+export function withoutRepeats(items: readonly Item[]): Item[] {
+  const seen = new Set<string>();
+  return items.filter((item) => seen.size < seen.add(keyOf(item)).size);
+}
 
 export function applyItemOps(items: readonly Item[], { add = [], edit = [], remove = [] }: ItemOps): Item[] {
   const kept = items

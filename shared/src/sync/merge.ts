@@ -17,6 +17,9 @@ export interface Stamp {
 export type Stamps = Record<string, Stamp>;
 export const CREATED = '*';
 
+/** A full checklist has 300. */
+const MAX_ITEM_STAMPS = 400;
+
 export interface Author {
   stamp: Stamp;
   /** The last sequence number the author had seen; `null` for an outside program. */
@@ -114,13 +117,14 @@ export function mergePatch(
 ): Merged {
   const merged: Merged = { record, stamps: { ...stamps }, losses: [], superseded: false };
   const { stamp: own, seenSeq } = author;
+  const stampKeys = Object.keys(stamps);
 
   for (const { key, field, patch: mine, read, needs } of slotsOf(entity, patch)) {
     const current = read(merged.record);
     const next = applyPatch(entity, merged.record, mine);
     const differs = !isEqual(current, read(next));
 
-    const rivalKeys = Object.keys(stamps).filter((other) => other === key || other.startsWith(`${key}/`));
+    const rivalKeys = stampKeys.filter((other) => other === key || (other[key.length] === '/' && other.startsWith(key)));
     const isAsCreated = !rivalKeys.length && !key.includes('/') && record[field] !== null;
     const rivals = (isAsCreated ? [CREATED] : rivalKeys).flatMap((other) => stamps[other] ?? []);
     const isGone = needs !== undefined && !findItem(merged.record[field] as Item[], needs);
@@ -142,5 +146,12 @@ export function mergePatch(
     merged.stamps[key] = { ...own, at: Math.max(own.at, ...rivals.map(({ at }) => at)) };
     merged.record = next;
   }
-  return merged;
+  return { ...merged, stamps: withinLimit(merged.stamps) };
+}
+
+/** Removed items leave their stamps behind. Past the limit, the oldest item stamps are forgotten. */
+function withinLimit(stamps: Stamps): Stamps {
+  const itemKeys = Object.keys(stamps).filter((key) => key.includes('/'));
+  for (const key of itemKeys.sort((a, b) => stamps[b]!.seq - stamps[a]!.seq).slice(MAX_ITEM_STAMPS)) delete stamps[key];
+  return stamps;
 }

@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http';
 import { DAY_MS, HOUR_MS } from '@sunrafter/shared/dates';
 import { roles } from '@sunrafter/shared/roles';
 import type { Network } from '../../support/device';
@@ -114,8 +115,8 @@ export function planRestore(world: World) {
   return async () => {
     world.story.push('restore');
     await restore();
-    // Lets the clients notice that their kept connections have closed.
-    await server.stranger.call('GET', '/health').catch(() => undefined);
+    // A kept connection to the old server would fail one call, at a moment that the seed does not decide.
+    globalAgent.destroy();
     witness.log = log;
     witness.watch(server.services.db);
     world.hasRestored = true;
