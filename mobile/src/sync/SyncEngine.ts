@@ -110,16 +110,7 @@ export class SyncEngine {
 
   /** Tries at once, whatever the backoff says. It never fails: the status tells how it went. */
   async syncNow(): Promise<void> {
-    const pullNow = (): Promise<void> => {
-      this.longPoll.abort();
-      return this.pull();
-    };
-    await this.push()
-      .catch((error: unknown) =>
-        isNewEpoch(error) ? pullNow().then(() => this.push()) : Promise.reject(error as Error),
-      )
-      .then(pullNow)
-      .catch(ignore);
+    await this.exchange().catch(ignore);
     for (const loop of Object.values(this.loops)) loop.wake();
   }
 
@@ -145,6 +136,17 @@ export class SyncEngine {
     await queue.remove(dropped);
     if (keep === 'unsent') await this.drafts.clear();
     await this.sweepFiles(() => false);
+  }
+
+  /** Pushes, then pulls. If that reveals a restore, there is more to push. */
+  private async exchange(): Promise<void> {
+    const { epoch } = this;
+    await this.push().catch((error: unknown) => {
+      if (!isNewEpoch(error)) throw error;
+    });
+    this.longPoll.abort();
+    await this.pull();
+    if (epoch && epoch !== this.epoch) await this.exchange();
   }
 
   private onQueueEdit(edit: QueueEdit): void {
