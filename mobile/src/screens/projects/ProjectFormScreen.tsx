@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Customer } from '@sunrafter/shared/entities/customer';
 import { projectSchema, type Project } from '@sunrafter/shared/entities/project';
-import { isSameAddress, pinAfterMove } from '@sunrafter/shared/text/addresses';
+import { sitePin } from '@sunrafter/shared/text/addresses';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MultiChoiceField } from '../../components/form/ChoiceField';
@@ -34,12 +34,6 @@ const suggestionsFrom = (customer: Customer | undefined): Pick<Project, 'name' |
   siteAddress: customer?.address ?? '',
 });
 
-/** A new site at the customer's own address takes their pin. */
-function pinFor(address: string, project: Project | undefined, customer: Customer | undefined): Partial<Project> {
-  if (project) return pinAfterMove(project.siteAddress, address);
-  return customer && isSameAddress(customer.address, address) ? { lat: customer.lat, lng: customer.lng } : {};
-}
-
 function ProjectForm({ project, customer }: { project?: Project; customer?: Customer }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,7 +44,7 @@ function ProjectForm({ project, customer }: { project?: Project; customer?: Cust
     schema,
     initialValues: valuesOf(schema, project ?? { customerId: customer?.id, ...suggestionsFrom(customer) }),
     async onSubmit(values) {
-      const fields = { ...values, ...pinFor(values.siteAddress, project, customers.get(values.customerId)) };
+      const fields = { ...values, ...sitePin(values.siteAddress, project, customers.get(values.customerId)) };
       const edit = project ? editor.update('project', project, fields) : editor.create('project', fields);
       await editor.save(edit);
       showToast(t('common.saved'));
