@@ -78,6 +78,24 @@ test.each([
   expect(await outcome(admin, 'POST', '/customers', { name: text, email: text })).toBe('400 invalid: email, name');
 });
 
+test('a long list of faulty items is answered with the first ten', async () => {
+  const { body } = await admin.call('POST', '/roof-designs', { panels: Array(2000).fill(0) });
+  expect(Object.keys(body.error.fields)).toEqual([...'0123456789'].map((index) => `panels[${index}]`));
+  const faces = [
+    {
+      id: 'a',
+      polygon: [
+        [7, 48],
+        [7, 91],
+      ],
+      tiltDeg: 0,
+      azimuthDeg: 0,
+      heightM: 0,
+    },
+  ];
+  expect(await outcome(admin, 'POST', '/roof-designs', { faces })).toBe('400 invalid: faces[0].polygon[1][1]');
+});
+
 describe('an odd value in any place never breaks the server', () => {
   const oddValues = [
     ...['null', 'true', '-0', '1e999', '1e-320', '""', '"\\u0000"', '"{}"', '[]', '[null]', '[[]]', '{}'],

@@ -141,12 +141,31 @@ export const percent = () => decimal(0, 100, 3);
 export const latitude = () => number(-90, 90);
 export const longitude = () => number(-180, 180);
 
+const MAX_FAULTY_ITEMS = 10;
+
+/** Checks items as yup would, but gives up on a list of faults: naming a million of them would stall the server. */
+function checkItems(item: yup.Schema, items: unknown[], path: string): true | yup.ValidationError {
+  const faults: yup.ValidationError[] = [];
+  for (let index = 0; index < items.length && faults.length < MAX_FAULTY_ITEMS; index++) {
+    const options = { path: `${path}[${index}]`, strict: true, abortEarly: false, disableStackTrace: true };
+    try {
+      item.validateSync(items[index], options);
+    } catch (error) {
+      if (!yup.ValidationError.isError(error)) throw error;
+      faults.push(error);
+    }
+  }
+  return !faults.length || new yup.ValidationError(faults, items, path, 'items', true);
+}
+
 /** An overlong list is cut to one item past the limit, so it is refused without reading the rest. */
-export const list = <T>(item: yup.ISchema<T>, max: number) =>
+export const list = <T>(item: yup.Schema<T>, max: number) =>
   yup
     .array(item)
+    .clone({ ...yup.array().spec, recursive: false })
     .transform((value: unknown) => (Array.isArray(value) ? value.slice(0, max + 1) : value))
     .max(max)
+    .test('items', (items, { path = '' }) => checkItems(item, items ?? [], path))
     .default(() => []);
 
 export const position = { lat: latitude().nullable().default(null), lng: longitude().nullable().default(null) };
