@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { quoteNumber } from '@sunrafter/shared/entities/quote';
 import { fold } from '@sunrafter/shared/text/search';
 import { calculatorInputs, quoteLines, systemFor, type ItemIds, type System } from './catalogue';
+import { roofFor } from './roofs';
 import type { Story } from './stories';
 import type { Colleague, Timeline } from './timeline';
 
@@ -74,11 +75,16 @@ export function addSale(timeline: Timeline, job: Job, items: ItemIds): void {
     author.create('contactLog', { customerId, ...entry });
     author.update('request', requestId, { status: 'site_visit' });
     const calcResultId = author.create('calcResult', { requestId, inputs }).id;
+    const roofDesignId = author.create('roofDesign', { requestId, ...roofFor(job, system, items) }).id;
     const number = quoteNumber(Number(timeline.day(6 - job.age).slice(0, 4)), quoteCodes[seller]!, job.index + 1);
     // Germany charges no VAT on a home's solar system.
     const rates = job.isBusiness ? { discountPct: 3 } : { vatPct: 0 };
     const lines = quoteLines(system, items);
-    author.create('quote', { requestId, number, lines, calcResultId, showFinancials: true, ...rates }, quoteId);
+    author.create(
+      'quote',
+      { requestId, number, lines, calcResultId, roofDesignId, showFinancials: true, ...rates },
+      quoteId,
+    );
   });
   if (reached === 'site_visit') return;
   after(9, (author) => {

@@ -47,7 +47,7 @@ export async function addSampleCompany(services: Services): Promise<void> {
     addSale(timeline, job, items);
     addProject(timeline, job, items);
   }
-  await addFiles(timeline, files, jobs);
+  addFiles(timeline, files, jobs);
   db.transaction(() => timeline.play());
 
   const { companyId } = timeline.team.mara;
