@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -11,15 +12,24 @@ const photoOptions: ImagePicker.ImagePickerOptions = {
   preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+/** The camera names a photo with a random id. */
+const dated = (photo: LocalFile): LocalFile => ({ ...photo, name: `${dayjs().format('YYYY-MM-DD HH.mm.ss')}.jpg` });
+
+/** Android turns a HEIC photo into a JPEG, but still reports the name and type that it had. */
+const asConverted = (photo: LocalFile): LocalFile =>
+  photo.uri.endsWith('.jpeg') ? { ...photo, mime: 'image/jpeg', name: photo.name.replace(/(\.\w+)?$/, '.jpg') } : photo;
+
 const pickers: Record<MediaSource, (multiple: boolean) => Promise<LocalFile[]>> = {
   async camera() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    return granted ? pickedPhotos(await ImagePicker.launchCameraAsync(photoOptions)) : [];
+    return granted ? pickedPhotos(await ImagePicker.launchCameraAsync(photoOptions)).map(dated) : [];
   },
   async photos(allowsMultipleSelection) {
     const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
     if (!granted) return [];
-    return pickedPhotos(await ImagePicker.launchImageLibraryAsync({ ...photoOptions, allowsMultipleSelection }));
+    return pickedPhotos(await ImagePicker.launchImageLibraryAsync({ ...photoOptions, allowsMultipleSelection })).map(
+      asConverted,
+    );
   },
   documents: (multiple) => pickDocuments('*/*', multiple),
 };

@@ -1,12 +1,14 @@
 import type { FileRecord } from '@sunrafter/shared/entities/fileRecord';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Column } from '../../components/Column';
 import { IconButton } from '../../components/Disc';
 import { Loading } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -61,11 +63,12 @@ export function PhotoViewer({ file, original, of, onLeaf }: Props): ReactElement
             />
           ) : null}
         </View>
-        {!original.uri && !original.error && (
-          <Stack grow justify="center">
-            <Loading />
-          </Stack>
-        )}
+        <Stack grow align="center" justify="center">
+          {!original.uri && !original.error && <Loading />}
+          {!thumbnail.uri && (Boolean(original.error) || decoding === 'failed') && (
+            <Icon icon={ImageOff} tone="muted" size={56} />
+          )}
+        </Stack>
       </Zoomable>
       <Column style={styles.beneath}>
         {Boolean(original.error) && <DownloadFailure original={original} hasPreview={Boolean(thumbnail.uri)} />}
