@@ -22,3 +22,9 @@ test('an item that is not stocked gets no opening stock', () => {
     minQty: 0,
   });
 });
+
+test('a panel’s width typed in metres is refused', () => {
+  expect(() => check(itemFormSchema, { ...typed, kind: 'panel', specs: { widthMm: 1.134 } })).toThrow(
+    expect.objectContaining({ issues: { 'specs.widthMm': expect.objectContaining({ code: 'atLeast' }) } }),
+  );
+});

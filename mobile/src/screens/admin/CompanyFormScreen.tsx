@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { companySchema, type Company } from '@sunrafter/shared/entities/company';
+import { isLogo } from '@sunrafter/shared/entities/fileRecord';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mixed } from 'yup';
@@ -29,10 +30,13 @@ function CompanyForm({ company }: { company: Company }): ReactElement {
   const confirm = useConfirm();
 
   /** A removed logo that still waits to upload would link itself again on arrival. */
-  const dropWaitingLogo = (): Edit[] =>
-    selectWaiting(store.getState())
-      .filter(({ recordId }) => recordId === company.logoFileId)
-      .map(({ recordId }) => editor.delete('fileRecord', recordId));
+  function dropWaitingLogos(): Edit[] {
+    const state = store.getState();
+    return selectWaiting(state).flatMap(({ recordId }) => {
+      const file = state.sync.view.get('fileRecord', recordId);
+      return file && isLogo(file) ? editor.delete('fileRecord', file.id) : [];
+    });
+  }
 
   const confirmCurrency = (to: string): Promise<boolean> =>
     confirm({
@@ -46,7 +50,7 @@ function CompanyForm({ company }: { company: Company }): ReactElement {
     initialValues: valuesOf(schema, company),
     async onSubmit({ newLogo, ...values }) {
       if (values.currency !== company.currency && !(await confirmCurrency(values.currency))) return;
-      const logoEdits = newLogo ? [editor.upload(newLogo, {})] : values.logoFileId ? [] : dropWaitingLogo();
+      const logoEdits = newLogo ? [editor.upload(newLogo, {})] : values.logoFileId ? [] : dropWaitingLogos();
       await editor.save(editor.update('company', company, values), ...logoEdits);
       showToast(t('common.saved'));
       navigation.goBack();

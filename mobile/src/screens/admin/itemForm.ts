@@ -1,6 +1,8 @@
-import { stockItemSchema, type StockItem } from '@sunrafter/shared/entities/stockItem';
+import { specsSchema, stockItemSchema, type StockItem } from '@sunrafter/shared/entities/stockItem';
 import { MAX_QUANTITY } from '@sunrafter/shared/entities/stockMove';
+import { roofLimits } from '@sunrafter/shared/solar/roofLimits';
 import { decimal } from '@sunrafter/shared/validation/fields';
+import type { NumberSchema } from 'yup';
 
 export type ItemKind = StockItem['kind'];
 export type Spec = keyof StockItem['specs'];
@@ -27,10 +29,18 @@ type Typed = Pick<StockItem, 'kind' | 'stocked'> &
   Partial<Pick<StockItem, 'specs'>> &
   Record<'unitCost' | 'minQty' | 'openingQty', number | null>;
 
+/** Catches a size typed in metres. */
+const panelSide = (specsSchema.fields.widthMm as NumberSchema<number | null | undefined>).min(
+  roofLimits.shortestPanelSideMm,
+);
+
 /** A blank cost or minimum is 0. What the form hides for this item is dropped, so that it can neither fail nor be saved. */
 export const itemFormSchema = stockItemSchema
   .omit(['archived'])
-  .shape({ openingQty: decimal(0, MAX_QUANTITY, 3).nullable() })
+  .shape({
+    openingQty: decimal(0, MAX_QUANTITY, 3).nullable(),
+    specs: specsSchema.shape({ widthMm: panelSide, heightMm: panelSide }),
+  })
   .transform((typed: Typed) => ({
     ...typed,
     unitCost: typed.unitCost ?? 0,
