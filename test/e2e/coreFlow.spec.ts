@@ -23,7 +23,7 @@ test('a new company goes from customer to project with no network, and a second 
   await field(phone, 'Notes').fill('Barn roof, facing south');
   await button(phone, 'Save').click();
 
-  await button(phone, 'New quote').click();
+  await button(phone, 'Write quote').click();
   await button(phone, 'Add line').click();
   await field(phone, 'Description').fill('Hybrid inverter');
   await field(phone, 'Unit price').fill('1.249,50');

@@ -131,7 +131,39 @@ test('Project staff see a request without its money', async ({ team, open }) => 
   await expect(page.getByRole('tablist', { name: 'Work on this request' }).getByRole('tab')).toHaveText([
     'Roof designs 0',
     'Files 0',
+    'Log 0',
   ]);
   await expect(page.locator('body')).not.toContainText('€');
   await expect(button(page, 'Delete request')).toBeHidden();
+});
+
+test('the site follows the picked customer until one is typed, and a moved site drops its position', async ({
+  team,
+  open,
+}) => {
+  await team.admin.post('/customers', { name: 'Anke Röder', address: 'Mühlenweg 14', lat: 47.96, lng: 7.95 });
+  const other = await team.admin.post('/customers', { name: 'İsmail Işık', address: 'Am Rebberg 3' });
+  const page = await open(team.sales, 'edit-request?then=back');
+  async function pick(name: RegExp) {
+    await button(page, /^Customer:/).click();
+    await button(page, name).click();
+  }
+
+  await page.getByRole('radio', { name: 'Existing customer' }).click();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Please fill this in.')).toBeVisible();
+  await pick(/^İsmail/);
+  await pick(/^Anke/);
+  await expect(field(page, 'Site address')).toHaveValue('Mühlenweg 14');
+  await button(page, 'Save').click();
+
+  await button(page, 'New: 1').click();
+  await button(page, /^Anke Röder/).click();
+  await button(page, 'Edit request').click();
+  await field(page, 'Site address').fill('Talstraße 120');
+  await pick(/^İsmail/);
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => team.admin.list('/requests'))
+    .toMatchObject([{ customerId: other.id, siteAddress: 'Talstraße 120', lat: null, lng: null }]);
 });

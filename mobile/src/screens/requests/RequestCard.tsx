@@ -10,7 +10,6 @@ import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
 import { StripeCard } from '../../components/StripeCard';
-import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useJobRecords } from '../../hooks/useJob';
@@ -19,6 +18,7 @@ import { useRecord } from '../../hooks/useRecords';
 import { useStatusNames } from '../../hooks/useStatusNames';
 import { statusColors } from '../../theme/tokens';
 import { useQuoteFormat } from '../quotes/useQuoteFormat';
+import { RequestSyncMark } from './RequestSyncMark';
 import { WaitingBadge } from './WaitingBadge';
 
 function QuoteTotal({ quote }: { quote: Quote }): ReactElement {
@@ -87,7 +87,7 @@ export const RequestCard = memo(function RequestCard({ request, onPressStatus }:
           </Text>
         </Row>
         <Row wrap style={styles.shrinks}>
-          <SyncMark id={id} labelled={!latestQuote} />
+          <RequestSyncMark request={request} labelled={!latestQuote} />
           {request.status === 'new' && <WaitingBadge request={request} />}
           {latestQuote && <QuoteTotal quote={latestQuote} />}
         </Row>

@@ -50,7 +50,7 @@ function RequestDetail({ request }: { request: Request }): ReactElement {
       </ContactActions>
       <StatusCard request={request} />
       <RequestFacts request={request} customer={customer} />
-      <RequestWork requestId={id} />
+      <RequestWork requestId={id} customerId={customerId} />
       {!request.projectId && can(actor, 'delete', 'request', request) && (
         <Button variant="link" icon={Trash} label={t('requests.delete')} onPress={remove} />
       )}

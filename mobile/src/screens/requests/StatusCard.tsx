@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { can } from '@sunrafter/shared/entities/access';
 import { isOpenRequest, nextStatuses, openStatuses, type Request } from '@sunrafter/shared/entities/request';
+import FileText from 'lucide-react-native/icons/file-text';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { StatusPill } from '../../components/StatusPill';
-import { SyncMark } from '../../components/SyncMark';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useRelated } from '../../hooks/useRecords';
 import { useStatusNames } from '../../hooks/useStatusNames';
 import { useActor } from '../../hooks/useStore';
 import { radius, space, statusColors } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
+import { RequestSyncMark } from './RequestSyncMark';
 import { useStatusFlow } from './useStatusFlow';
 import { WaitingBadge } from './WaitingBadge';
 
@@ -30,7 +33,10 @@ export function StatusCard({ request }: { request: Request }): ReactElement {
   const format = useFormat();
   const { statusName } = useStatusNames();
   const { chooseStatus, moveTo, dialog } = useStatusFlow();
-  const [next] = nextStatuses(status, useActor().role);
+  const actor = useActor();
+  const hasQuote = useRelated('quote', 'requestId', id).length > 0;
+  const needsQuote = !hasQuote && status !== 'quoted' && can(actor, 'create', 'quote');
+  const [next] = nextStatuses(status, actor.role);
   const reached = status === 'lost' ? steps.length : steps.indexOf(status);
 
   return (
@@ -43,7 +49,7 @@ export function StatusCard({ request }: { request: Request }): ReactElement {
             label={t('requests.status.change', { status: statusName(status) })}
             onPress={() => chooseStatus(id)}
           />
-          <SyncMark id={id} field="status" />
+          <RequestSyncMark request={request} field="status" />
           <Stack grow align="flex-end">
             {status === 'new' ? (
               <WaitingBadge request={request} />
@@ -61,12 +67,21 @@ export function StatusCard({ request }: { request: Request }): ReactElement {
         </Row>
       </Stack>
       {isOpenRequest(request) && (
-        <Button
-          variant={next === 'won' ? 'primary' : 'secondary'}
-          icon={HardHat}
-          label={t('requests.convert.title')}
-          onPress={() => moveTo(request, 'won')}
-        />
+        <ButtonRow>
+          {needsQuote && (
+            <Button
+              icon={FileText}
+              label={t('requests.writeQuote')}
+              onPress={() => navigation.navigate('Quote', { requestId: id })}
+            />
+          )}
+          <Button
+            variant={status === 'quoted' ? 'primary' : 'secondary'}
+            icon={HardHat}
+            label={t(needsQuote ? 'requests.convert.short' : 'requests.convert.title')}
+            onPress={() => moveTo(request, 'won')}
+          />
+        </ButtonRow>
       )}
       {projectId ? (
         <Button
