@@ -13,14 +13,15 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toasts';
 import { useActiveMembers } from '../../hooks/useMembers';
-import { useAccount, useEngine } from '../../hooks/useServices';
+import { useEngine } from '../../hooks/useServices';
 import { useActor, useAppSelector, useCompany, useIsFirstSync } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectUnsentCount } from './unsent';
+import { useSignOut } from './useSignOut';
 
 function DeleteAccountForm({ isOnlyMember }: { isOnlyMember: boolean }): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
+  const signOut = useSignOut();
   const { api } = useEngine();
   const company = useCompany()?.name ?? t('terms.entity.company');
   const unsent = useAppSelector(selectUnsentCount);
@@ -30,7 +31,7 @@ function DeleteAccountForm({ isOnlyMember }: { isOnlyMember: boolean }): ReactEl
     initialValues: { companyName: '', password: '' },
     async onSubmit(data) {
       await api.call({ method: 'post', url: '/auth/delete-account', data });
-      await account.signOut({ eraseUnsent: true });
+      await signOut({ eraseUnsent: true });
       showToast(t('settings.deletion.done'));
     },
   });

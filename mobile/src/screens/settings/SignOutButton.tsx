@@ -8,10 +8,11 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useAccount, useEngine } from '../../hooks/useServices';
+import { useEngine } from '../../hooks/useServices';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { ignore } from '../../sync/Shelf';
 import { selectUnsentCount } from './unsent';
+import { useSignOut } from './useSignOut';
 
 function UnsentSheet({ onSignOut, onClose }: { onSignOut(): Promise<unknown>; onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -51,24 +52,23 @@ function UnsentSheet({ onSignOut, onClose }: { onSignOut(): Promise<unknown>; on
 /** Always asks, since there is no way back in without a connection. */
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
+  const signOut = useSignOut();
   const attempt = useAttempt();
   const confirm = useConfirm();
   const hasUnsent = useAppSelector(selectUnsentCount) > 0;
   const [isAsking, setAsking] = useState(false);
   const label = t('settings.signOut.label');
-  const signOut = (): Promise<boolean> => attempt(() => account.signOut());
 
   async function ask(): Promise<void> {
     if (hasUnsent) return setAsking(true);
     const question = { title: t('settings.signOut.title'), message: t('settings.signOut.message') };
-    if (await confirm({ ...question, confirmLabel: label })) await signOut();
+    if (await confirm({ ...question, confirmLabel: label })) await attempt(signOut);
   }
 
   return (
     <>
       <Button variant="secondary" icon={LogOut} label={label} onPress={() => void ask()} />
-      {isAsking && <UnsentSheet onSignOut={signOut} onClose={() => setAsking(false)} />}
+      {isAsking && <UnsentSheet onSignOut={() => attempt(signOut)} onClose={() => setAsking(false)} />}
     </>
   );
 }
