@@ -17,8 +17,8 @@ const panels = Array.from({ length: PANEL_COLUMNS * PANEL_ROWS }, (_, index) => 
 const fir = (x: number, y: number, scale: number): string =>
   `<path transform="translate(${x} ${y}) scale(${scale})" d="M0-120L24-72H13L34-36H20L42 0H5V14H-5V0H-42L-20-36H-34L-13-72H-24Z" fill="#0E1D38"/>`;
 
-/** The parts of the picture to keep in view. Sky and land run on far past both, so that they fill a frame of any shape. */
-export const sunriseViews = { close: '220 340 640 620', wide: '0 0 1500 960' } as const;
+/** The parts of the picture to keep in view. Sky and land run on far past them, so that they fill a frame of any shape. */
+export const sunriseViews = { house: '220 570 640 370', close: '220 340 640 620', wide: '0 0 1500 960' } as const;
 
 /** The sun coming up over the hills behind a house with panels on its roof. */
 export const sunriseSvg = `<svg xmlns="http://www.w3.org/2000/svg" preserveAspectRatio="xMidYMax meet" stroke-linecap="round" stroke-linejoin="round">

@@ -13,6 +13,7 @@ export const dashboard = defineTexts({
     empty: {
       title: 'No data yet',
       message: 'Add your first customer or request, and this screen shows how the business is doing.',
+      notSynced: 'Your company’s records load as soon as there is a connection. You can start work meanwhile.',
       addCustomer: 'Add customer',
       addRequest: 'Add request',
       setUp: 'Set up team and catalogue',
@@ -30,6 +31,7 @@ export const dashboard = defineTexts({
     empty: {
       title: 'Noch keine Daten',
       message: 'Legen Sie den ersten Kunden oder die erste Anfrage an. Dann sehen Sie hier, wie das Geschäft läuft.',
+      notSynced: 'Die Daten Ihrer Firma werden geladen, sobald eine Verbindung besteht. Sie können schon loslegen.',
       addCustomer: 'Kunden anlegen',
       addRequest: 'Anfrage anlegen',
       setUp: 'Team und Katalog einrichten',

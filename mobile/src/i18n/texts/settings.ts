@@ -40,7 +40,7 @@ export const settings = defineTexts({
     signOut: {
       label: 'Sign out',
       title: 'Sign out?',
-      message: 'The company’s records are cleared from this device. Signing in again needs a connection.',
+      message: 'The company’s records will be cleared from this device. Signing in again needs a connection.',
       unsent_zero: 'All your changes have now reached the server.',
       unsent_one: '{{count}} change has not reached the server. Sync first, or keep it here until you next sign in.',
       unsent_other:

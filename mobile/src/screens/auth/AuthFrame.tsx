@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Layout';
+import { Sunrise } from '../../components/Sunrise';
 import { Text } from '../../components/Text';
 import { radius, size, space, themes } from '../../theme/tokens';
 import { ThemeContext, themedStyles, useIsDesktop } from '../../theme/useTheme';
-import { Sunrise, Wordmark } from './Brand';
+import { Wordmark } from './Brand';
 
 const points = [
   ['flow', FileText],

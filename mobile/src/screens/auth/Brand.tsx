@@ -2,25 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SvgXml } from 'react-native-svg';
 import { Row, Stack } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
+import { Sunrise } from '../../components/Sunrise';
 import { Text } from '../../components/Text';
-import { sunriseSvg, sunriseViews } from '../../theme/sunrise';
 import { size, space, themes } from '../../theme/tokens';
 import { ThemeContext } from '../../theme/useTheme';
 
 /** The share of a phone's height that is left to the picture under the app's name. */
 const PICTURE_SHARE = 0.24;
-
-/** Fills its parent, behind whatever follows it. */
-export function Sunrise({ view }: { view: keyof typeof sunriseViews }): ReactElement {
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <SvgXml xml={sunriseSvg} viewBox={sunriseViews[view]} width="100%" height="100%" />
-    </View>
-  );
-}
 
 export function Wordmark(): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { seesFinance } from '@sunrafter/shared/roles';
-import Inbox from 'lucide-react-native/icons/inbox';
-import Sunrise from 'lucide-react-native/icons/sunrise';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState, Loading } from '../../components/EmptyState';
+import { Loading } from '../../components/EmptyState';
 import { Pair } from '../../components/Pair';
 import { Screen } from '../../components/Screen';
 import { useActor, useAppSelector, useCompany, useIsFirstSync } from '../../hooks/useStore';
@@ -16,34 +10,9 @@ import { NotificationBell } from '../notifications/NotificationBell';
 import { AlertTiles } from './AlertTiles';
 import { MonthTile } from './MonthTile';
 import { MyProjects } from './MyProjects';
+import { NoData } from './NoData';
 import { ProjectsTile, RequestsTile } from './PipelineTiles';
 import { TodayCard } from './TodayCard';
-
-function NoData(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isAdmin = useActor().role === 'admin';
-  return (
-    <Card>
-      <EmptyState icon={Sunrise} title={t('dashboard.empty.title')} message={t('dashboard.empty.message')}>
-        <Button
-          icon={UserPlus}
-          label={t('dashboard.empty.addCustomer')}
-          onPress={() => navigation.navigate('CustomerForm')}
-        />
-        <Button
-          variant="secondary"
-          icon={Inbox}
-          label={t('dashboard.empty.addRequest')}
-          onPress={() => navigation.navigate('RequestForm')}
-        />
-        {isAdmin && (
-          <Button variant="link" label={t('dashboard.empty.setUp')} onPress={() => navigation.navigate('Admin')} />
-        )}
-      </EmptyState>
-    </Card>
-  );
-}
 
 function Tiles(): ReactElement {
   const isDesktop = useIsDesktop();

@@ -30,38 +30,39 @@ function MonthsCard({ months }: Props): ReactElement {
     <Card>
       <MonthChart months={months} selected={months.length > 1 ? index : undefined} onSelect={pick} />
       <Divider />
-      <Row>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('reports.months.previous')}
-          disabled={index === 0}
-          onPress={() => pick(index - 1)}
-        />
-        <Stack gap="xs" grow role="status">
-          <Text variant="strong" align="center">
+      <Stack gap="sm" aria-live="polite">
+        {' '}
+        <Row>
+          <IconButton
+            icon={ChevronLeft}
+            label={t('reports.months.previous')}
+            disabled={index === 0}
+            onPress={() => pick(index - 1)}
+          />
+          <Text variant="strong" align="center" grow>
             {format.monthAndYear(month.id)}
           </Text>
-          <Row wrap justify="center" style={styles.legend}>
-            {series.map(({ field, label, color }) => (
-              <Row key={field} gap="xs">
-                <Dot color={color} />
-                <Text variant="small" tone="muted">
-                  {label}{' '}
-                  <Text variant="label" tabular>
-                    {format.money(month[field])}
-                  </Text>
+          <IconButton
+            icon={ChevronRight}
+            label={t('reports.months.next')}
+            disabled={index === months.length - 1}
+            onPress={() => pick(index + 1)}
+          />
+        </Row>
+        <Row wrap justify="center" style={styles.legend}>
+          {series.map(({ field, label, color }) => (
+            <Row key={field} gap="xs">
+              <Dot color={color} />
+              <Text variant="small" tone="muted">
+                {label}{' '}
+                <Text variant="label" tabular>
+                  {format.money(month[field])}
                 </Text>
-              </Row>
-            ))}
-          </Row>
-        </Stack>
-        <IconButton
-          icon={ChevronRight}
-          label={t('reports.months.next')}
-          disabled={index === months.length - 1}
-          onPress={() => pick(index + 1)}
-        />
-      </Row>
+              </Text>
+            </Row>
+          ))}
+        </Row>
+      </Stack>
     </Card>
   );
 }
