@@ -112,6 +112,7 @@ describe('a member’s own account', () => {
     const waiting = await startWaiting(admin);
     expect(await confirm(' müller  solar')).toBe('204');
     expect((await waiting.reply).status).toBe(401);
+    await expect(admin.refresh()).rejects.toThrow('member_removed');
 
     const stored = server.services.db.sqlite.serialize();
     const traces = [companyId, admin.member.id, email!, 'Müller Solar', 'Former Colleague', 'invited@mueller.example'];

@@ -13,14 +13,14 @@ import { bodyFields } from '../http/input';
 import { messagesFor } from '../mail/messages';
 import { CompanyRecords } from '../records/CompanyRecords';
 import type { Services } from '../services';
-import { findAccount, setPassword, unlockAccount } from './accounts';
+import { deleteCompany, findAccount, setPassword, unlockAccount } from './accounts';
 import { newCode, redeemCode, requireMailer, storeCode } from './codes';
 import { guardGuesses, limitPasswordChecks, limitResetMails } from './limits';
 import { hashPassword } from './secrets';
 import { authenticate, startSignIn } from './signIns';
 
 export function accountRoutes(services: Services): Router {
-  const { db, files, writer } = services;
+  const { db, writer } = services;
   const guardReset = guardGuesses();
   const limitChecks = limitPasswordChecks((req) => authenticate(services, req).id);
 
@@ -66,9 +66,7 @@ export function accountRoutes(services: Services): Router {
       } else {
         if (fold(companyName) !== fold(records.get('company', companyId)!.name))
           throw invalid('companyName', 'mismatch');
-        db.run('DELETE FROM company_sequences WHERE company_id = ?', companyId);
-        writer.commits.emit(companyId);
-        await files.remove(companyId);
+        await deleteCompany(services, companyId);
       }
       res.status(204).end();
     });

@@ -70,6 +70,15 @@ export function foundCompany(
   });
 }
 
+export async function deleteCompany({ db, files, writer }: Services, companyId: string): Promise<void> {
+  db.transaction(() => {
+    db.run('INSERT INTO orphaned_sign_ins SELECT id FROM sign_ins WHERE company_id = ?', companyId);
+    db.run('DELETE FROM company_sequences WHERE company_id = ?', companyId);
+  });
+  writer.commits.emit(companyId);
+  await files.remove(companyId);
+}
+
 /** Ends every other way into an account: its sign-ins, and a reset code that may lie in a mailbox. */
 function shutOut(db: Database, memberId: string, keptSignInId?: string): void {
   db.run(

@@ -100,6 +100,8 @@ export function refreshSignIn(services: Dependencies, refreshToken: string): Ses
      FROM sign_ins WHERE id = ?`,
     digest(secret),
   );
+  if (!signIn && services.db.value('SELECT 1 FROM orphaned_sign_ins WHERE id = ?', digest(secret)))
+    throw new Refusal('member_removed');
   if (!signIn || !isSameSecret(refreshToken, refreshTokenFor(signIn, secret, generation)))
     throw new Refusal('unauthenticated');
   const member = activeMember(services.db, signIn);

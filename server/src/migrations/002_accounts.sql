@@ -20,6 +20,9 @@ CREATE TABLE sign_ins (
 ) STRICT;
 CREATE INDEX sign_ins_by_member ON sign_ins (member_id);
 
+-- All that stays of a deleted company: by these hashes its devices learn that they must clear their copy.
+CREATE TABLE orphaned_sign_ins (id TEXT NOT NULL PRIMARY KEY) STRICT, WITHOUT ROWID;
+
 CREATE TABLE access_tokens (
   token_hash TEXT NOT NULL PRIMARY KEY,
   sign_in_id TEXT NOT NULL REFERENCES sign_ins ON DELETE CASCADE,
