@@ -23,17 +23,24 @@ export interface TableRow {
   look?: keyof typeof rowStyles;
 }
 
+const cellStyle = ({ align = 'left', isMuted }: TableColumn, look: keyof typeof rowStyles, pad: number): string =>
+  [
+    `padding:${pad}pt 6pt;text-align:${align}`,
+    isMuted && `color:${ink.muted}`,
+    align === 'right' && look !== 'header' && 'font-variant-numeric:tabular-nums',
+    rowStyles[look],
+  ]
+    .filter(Boolean)
+    .join(';');
+
 /** A `pad` for tables of figures. */
 export const DENSE = 2.75;
 
 /** Its header repeats on every page, and no row is split between two. `pad` is the room above and below a row's text. */
 export function table(columns: readonly TableColumn[], rows: readonly TableRow[], pad = 4.5, above = 0): Html {
-  const cellStyles = columns.map(
-    ({ align = 'left', isMuted }) => `padding:${pad}pt 6pt;text-align:${align}${isMuted ? `;color:${ink.muted}` : ''}`,
-  );
   const row = ({ cells, look = 'plain' }: TableRow): Html =>
     html`<tr>
-      ${cellStyles.map((style, index) => html`<td style="${style};${rowStyles[look]}">${cells[index]}</td>`)}
+      ${columns.map((column, index) => html`<td style="${cellStyle(column, look, pad)}">${cells[index]}</td>`)}
     </tr>`;
   const labels = columns.map(({ label }) => label);
   return grid(
@@ -55,8 +62,8 @@ export function table(columns: readonly TableColumn[], rows: readonly TableRow[]
 export const facts = (all: readonly (readonly [label: string, value: string | null])[], label?: string): Html =>
   table(
     [
-      { label, width: 56, isMuted: true },
-      { width: 44, align: 'right' },
+      { label, width: 60, isMuted: true },
+      { width: 40, align: 'right' },
     ],
     all.filter(([, value]) => value).map((cells) => ({ cells })),
     DENSE,

@@ -42,6 +42,8 @@ export const quoteLineSchema = object({
   itemId: optionalId(),
   label: line(1000).required(),
   qty: decimal(0, MAX_QUANTITY, 3).moreThan(0).required(),
+  /** The catalogue item's, as it was when the line was added. */
+  unit: line(20).nullable().optional(),
   unitPrice: price().required(),
 });
 
@@ -105,7 +107,7 @@ export const isExpired = ({ status, validUntil }: Pick<Quote, 'status' | 'validU
 /** Why no customer should get this quote as it stands, if there is a reason. */
 export function sendObstacle(record: Quote, snapshot: QuoteSnapshot): 'noLines' | 'noForecast' | 'expired' | undefined {
   if (!record.lines.length) return 'noLines';
-  if (record.showFinancials && Object.keys(forecastGaps(snapshot)).length) return 'noForecast';
+  if (record.showFinancials && forecastGaps(snapshot)) return 'noForecast';
   return isExpired({ ...record, status: 'sent' }, snapshot.issuedOn) ? 'expired' : undefined;
 }
 

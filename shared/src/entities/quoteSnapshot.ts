@@ -9,7 +9,7 @@ import { letterheadSchema } from './letterhead';
 import { customerSchema } from './customer';
 import type { Reader } from './entity';
 import type { Quote } from './quote';
-import { roofDesignSchema } from './roofDesign';
+import { roofDesignSchema, roofKwp } from './roofDesign';
 import { stockItemSchema } from './stockItem';
 import { MAX_QUANTITY } from './stockMove';
 
@@ -65,9 +65,7 @@ function sizeOf(
     };
   }
   const roof = records.get('roofDesign', quote.roofDesignId);
-  if (roof?.panelSpecs && roof.panels.length) {
-    return { kwp: installedKwp(roof.panels.length, roof.panelSpecs.wattPeak), panelCount: roof.panels.length };
-  }
+  if (roof?.panelSpecs && roof.panels.length) return { kwp: roofKwp(roof), panelCount: roof.panels.length };
   const typed = quote.assumptions?.kwp;
   return records.get('calcResult', quote.calcResultId)?.outputs ?? (typed ? { kwp: typed, panelCount: null } : null);
 }

@@ -27,7 +27,7 @@ export function quoteLinesOf(
         .div(qty)
         .round(4)
         .toNumber();
-    return [{ itemId: item.id, label: cost?.label ?? item.name, qty, unitPrice }];
+    return [{ itemId: item.id, label: cost?.label ?? item.name, qty, unit: item.unit, unitPrice }];
   });
   return [
     ...parts,

@@ -14,12 +14,12 @@ export interface Forecast extends Payback {
 export const quoteProduction = ({ system, assumptions }: Basis): number | undefined =>
   system && assumptions?.specificYield ? annualProduction(system.kwp, assumptions.specificYield) : undefined;
 
-/** What has to be typed before the quote has a forecast. */
-export function forecastGaps({ system, assumptions }: Basis): Issues {
+/** What has to be typed before the quote has a forecast, if anything. */
+export function forecastGaps({ system, assumptions }: Basis): Issues | undefined {
   const given = { kwp: system?.kwp, specificYield: assumptions?.specificYield, tariff: assumptions?.tariff };
-  return Object.fromEntries(
-    Object.entries(given).flatMap(([name, value]) => (value ? [] : [[`assumptions.${name}`, { code: 'required' }]])),
-  );
+  const missing = Object.entries(given).filter(([, value]) => !value);
+  if (!missing.length) return undefined;
+  return Object.fromEntries(missing.map(([name]) => [`assumptions.${name}`, { code: 'required' }]));
 }
 
 /** A quote pays back its own total, whatever its calculation cost, so its pages never disagree. */

@@ -34,6 +34,7 @@ export const quotes = defineTexts({
     totals: { subtotal: 'Subtotal', discount: 'Discount {{percent}}', vat: 'VAT {{percent}}', total: 'Total' },
     showFinancials: 'Show financial analysis',
     showSpecs: 'Show system specifications',
+    noForecast: 'Needs the size, yield and tariff below.',
     noSpecs: 'Needs a catalogue panel or a system size.',
     system: {
       title: 'System and yield',
@@ -112,6 +113,7 @@ export const quotes = defineTexts({
     totals: { subtotal: 'Zwischensumme', discount: 'Rabatt {{percent}}', vat: 'MwSt. {{percent}}', total: 'Gesamt' },
     showFinancials: 'Wirtschaftlichkeit zeigen',
     showSpecs: 'Technische Daten zeigen',
+    noForecast: 'Braucht unten Größe, Ertrag und Strompreis.',
     noSpecs: 'Braucht ein Katalogmodul oder die Anlagengröße.',
     system: {
       title: 'Anlage und Ertrag',

@@ -8,6 +8,8 @@ import { sunnyRoof } from './sunnyRoof';
 
 const label = (text: string, above = 0): Part => paragraph(text, { size: type.fine, color: ink.muted, above });
 
+const addressLines = (address: string | null): Part => address?.split(', ').map((line) => paragraph(line));
+
 function masthead({ quote, t }: QuoteContext): Part {
   const number = t('pdf.quoteNumber', { number: quote.number });
   const eyebrow = quote.status === 'draft' ? `${number} · ${t('terms.quoteStatus.draft')}` : number;
@@ -30,9 +32,10 @@ function parties({ quote, snapshot: { customer, siteAddress, issuedOn }, t, form
     [
       label(t('pdf.preparedFor')),
       paragraph(customer.name, { size: type.lead, bold: true }),
-      [customer.address, customer.phone, customer.email].map((line) => paragraph(line)),
+      addressLines(customer.address),
+      [customer.phone, customer.email].map((line) => paragraph(line)),
     ],
-    site && [label(t('pdf.site')), paragraph(site)],
+    site && [label(t('pdf.site')), addressLines(site)],
     [
       label(t('pdf.date')),
       paragraph(format.longDay(issuedOn)),

@@ -1,5 +1,6 @@
-import type { QuoteSnapshot } from '@sunrafter/shared/entities/quoteSnapshot';
+import type { Roof } from '@sunrafter/shared/entities/roofDesign';
 import { quoteProduction } from '@sunrafter/shared/finance/quoteForecast';
+import { panelsOn } from '@sunrafter/shared/solar/panelLayout';
 import { roofPlanSvg } from '@sunrafter/shared/solar/roofPlan';
 import { measures } from '../../i18n/lengths';
 import { kwhText, kwpText, ratingText } from '../../i18n/solar';
@@ -9,7 +10,7 @@ import { TEXT_WIDTH } from '../paper';
 import { DENSE, facts, table } from '../table';
 import type { QuoteContext } from './quoteContext';
 
-const PLAN = { width: Math.floor(TEXT_WIDTH / 2), height: 170 };
+const PLAN = { width: Math.floor(TEXT_WIDTH / 2), height: 190 };
 
 function systemFacts({ snapshot, t, format }: QuoteContext): Part {
   const { system } = snapshot;
@@ -27,7 +28,7 @@ function systemFacts({ snapshot, t, format }: QuoteContext): Part {
   );
 }
 
-function roofFaces(roof: NonNullable<QuoteSnapshot['roof']>, { t, format }: QuoteContext): Part {
+function roofFaces(roof: Roof, { t, format }: QuoteContext): Part {
   const degrees = (angle: number): string => `${format.number(angle, 0)}°`;
   return table(
     [
@@ -36,13 +37,8 @@ function roofFaces(roof: NonNullable<QuoteSnapshot['roof']>, { t, format }: Quot
       { label: t('pdf.specs.tilt'), width: 22, align: 'right' },
       { label: t('calculator.results.panelCount'), width: 22, align: 'right' },
     ],
-    roof.faces.map(({ id, azimuthDeg, tiltDeg }, index) => ({
-      cells: [
-        index + 1,
-        degrees(azimuthDeg),
-        degrees(tiltDeg),
-        format.number(roof.panels.filter(({ faceId }) => faceId === id).length),
-      ],
+    roof.faces.map((face, index) => ({
+      cells: [index + 1, degrees(face.azimuthDeg), degrees(face.tiltDeg), format.number(panelsOn(roof, face).length)],
     })),
     DENSE,
     10,
@@ -65,13 +61,13 @@ function components({ snapshot, t, format }: QuoteContext): Part {
     table(
       [
         { label: t('pdf.specs.component'), width: 17, isMuted: true },
-        { label: t('pdf.specs.model'), width: 36 },
-        { label: t('pdf.specs.details'), width: 36 },
-        { label: t('quotes.line.qty'), width: 11, align: 'right' },
+        { label: t('pdf.specs.model'), width: 28 },
+        { label: t('pdf.specs.details'), width: 45 },
+        { label: t('quotes.line.qty'), width: 10, align: 'right' },
       ],
       rows,
       DENSE,
-      10,
+      snapshot.roof ? 12 : 4,
     )
   );
 }
@@ -92,6 +88,6 @@ export function specifications(context: QuoteContext): Part {
         { width: 3 },
         { width: 47, content: [systemFacts(context), roofFaces(roof, context)] },
       ])
-    : systemFacts(context);
+    : !snapshot.components.some(({ kind }) => kind === 'panel') && systemFacts(context);
   return together(heading(t('pdf.specs.title')), summary, components(context));
 }

@@ -4,10 +4,12 @@ import { SHEET_PIXELS } from '../../pdf/paper';
 import type { DocumentViewProps } from '../../services/documents';
 import { fontUrls } from './documentFonts';
 
-function lendFonts({ contentDocument }: HTMLIFrameElement): void {
-  for (const [weight, url] of Object.entries(fontUrls))
-    contentDocument?.fonts.add(new FontFace('Inter', `url("${url}")`, { weight }));
-}
+const fontFaces = Object.entries(fontUrls)
+  .map(
+    ([weight, url]) =>
+      `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url("${url}") }`,
+  )
+  .join('');
 
 export function DocumentView({ html, title }: DocumentViewProps): ReactElement {
   const [room, setRoom] = useState<LayoutRectangle>();
@@ -17,10 +19,9 @@ export function DocumentView({ html, title }: DocumentViewProps): ReactElement {
       {room && scale > 0 && (
         <iframe
           title={title}
-          srcDoc={html}
-          // It runs no script. Sharing the origin only lets the app reach in with its fonts.
+          srcDoc={html.replace('</head>', `<style>${fontFaces}</style></head>`)}
+          // It runs no script. Sharing the origin lets it load the app's fonts.
           sandbox="allow-same-origin"
-          onLoad={({ currentTarget }) => lendFonts(currentTarget)}
           width={SHEET_PIXELS}
           height={Math.ceil(room.height / scale)}
           style={{ position: 'absolute', border: 0, transformOrigin: '0 0', transform: `scale(${scale})` }}

@@ -4,10 +4,16 @@ import type { Content, CustomTableLayout, TDocumentDefinitions } from 'pdfmake/i
 import { ink, LINE_HEIGHT, paper, type } from '../../pdf/paper';
 import { fontUrls } from './documentFonts';
 
-/** pdfmake multiplies the font's own line height, where CSS multiplies its size. */
-const INTER_LINE_HEIGHT = 1.21;
 /** A heading that starts further down the page than this has no room for anything beneath it. */
 const LAST_HEADING_RATIO = 0.88;
+
+const defaultStyle = {
+  font: 'Inter',
+  fontSize: type.body,
+  lineHeight: LINE_HEIGHT,
+  lineHeightMode: 'css',
+  color: ink.text,
+};
 
 const none = (): number => 0;
 const layout: CustomTableLayout = {
@@ -34,9 +40,10 @@ function complete({ element, ret: node }: htmlToPdfmake.CustomTagParams): htmlTo
   }
   if (element instanceof HTMLTableCellElement) {
     const padding = [style.paddingLeft, style.paddingTop, style.paddingRight, style.paddingBottom];
-    return { ...node, margin: padding.map((points) => parseFloat(points) || 0) };
+    const digits = style.fontVariantNumeric === 'tabular-nums' && { fontFeatures: ['tnum'] };
+    return { ...node, ...digits, margin: padding.map((points) => parseFloat(points) || 0) };
   }
-  if (element.tagName === 'H2') return { ...node, headlineLevel: 2 };
+  if (element.matches('body > h2')) return { ...node, headlineLevel: 2 };
   return style.breakInside === 'avoid' ? { ...node, unbreakable: true } : node;
 }
 
@@ -48,7 +55,7 @@ function definitionOf(html: string): TDocumentDefinitions {
     language: documentElement.lang,
     pageSize: { width: paper.width, height: paper.height },
     pageMargins: [left, top, right, bottom],
-    defaultStyle: { font: 'Inter', fontSize: type.body, lineHeight: LINE_HEIGHT / INTER_LINE_HEIGHT, color: ink.text },
+    defaultStyle,
     content: htmlToPdfmake(html, { removeTagClasses: true, customTag: complete }) as Content,
     pageBreakBefore: ({ headlineLevel, startPosition }) =>
       headlineLevel === 2 && startPosition.verticalRatio > LAST_HEADING_RATIO,

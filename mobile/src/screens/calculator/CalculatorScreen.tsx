@@ -10,8 +10,6 @@ import { NumberField } from '../../components/form/NumberField';
 import { FormFailure } from '../../components/form/Submit';
 import { JobPicker } from '../../components/JobPicker';
 import { Row, Stack } from '../../components/Layout';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import { WithOpenedRecord } from '../../components/WithRecord';
 import { useDeleteAndLeave } from '../../hooks/useDeleteAndLeave';
 import { useJob } from '../../hooks/useJob';
@@ -78,16 +76,7 @@ function Calculator(start: CalculatorStart): ReactElement {
             optional
           />
           <PartField part="inverter" />
-          <Section
-            title={t('calculator.costs.title')}
-            trailing={
-              <Text variant="caption" tone="muted">
-                {t('calculator.costs.beforeVat')}
-              </Text>
-            }
-          >
-            <CostItems />
-          </Section>
+          <CostItems />
           <FormSection title={t('calculator.finer')} summary={t('calculator.finerSummary')} fields={finerAssumptions}>
             <FinerAssumptionFields />
           </FormSection>

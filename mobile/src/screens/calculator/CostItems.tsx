@@ -1,94 +1,84 @@
 import { catalogueParts, MAX_COST_ITEMS } from '@sunrafter/shared/entities/calcResult';
-import { partQuantity } from '@sunrafter/shared/finance/costItems';
 import { useFormikContext } from 'formik';
-import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/Card';
 import { Field } from '../../components/form/Field';
 import { FieldAction } from '../../components/form/FieldButton';
-import { Input } from '../../components/form/Input';
 import { NumberInput } from '../../components/form/NumberField';
 import { useFormField } from '../../components/form/useFormField';
-import { Stack } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { AddRow } from '../../components/Rows';
 import { useFormat } from '../../hooks/useFormat';
-import { space } from '../../theme/tokens';
-import { blankCost, resultOf, type CalculatorValues, type CostRow } from './calculatorForm';
+import { space, typeScale } from '../../theme/tokens';
+import { blankCost, resultOf, withAmount, type CalculatorValues, type CostRow } from './calculatorForm';
+import { CostSheet } from './CostSheet';
 
-interface RowProps {
-  index: number;
-  row: CostRow;
-  panelCount?: number;
-  onRemove?(): void;
-}
+/** Leaves room for the rows that picking a panel and an inverter adds. */
+const MAX_TYPED_ITEMS = MAX_COST_ITEMS - catalogueParts.length;
 
-function CostFields({ index, row, panelCount, onRemove }: RowProps): ReactElement {
+function CostField({ index, row, onEdit }: { index: number; row: CostRow; onEdit(): void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const whole = useFormField<CostRow>(`costItems[${index}]`);
-  const label = useFormField<string>(`costItems[${index}].label`);
-  const amount = useFormField(`costItems[${index}].amount`);
-  const { unitPrice, ...typedRow } = row;
-  const number = index + 1;
-  const name = t('calculator.costs.label', { number });
-  const hint =
-    unitPrice === undefined
-      ? undefined
-      : t('calculator.costs.followsCatalogue', {
-          price: `${panelCount ? `${format.number(partQuantity(row.part, panelCount))} × ` : ''}${format.money(unitPrice)}`,
-        });
+  const { setValue } = useFormField<CostRow>(`costItems[${index}]`);
+  const { error, onBlur } = useFormField(`costItems[${index}].amount`);
+  const { label, amount, unitPrice } = row;
   return (
-    <Stack gap="sm" style={styles.row}>
-      <Field label={name} error={label.error}>
-        <Input
-          aria-label={name}
-          value={row.label}
-          onChangeText={label.setValue}
-          onBlur={label.onBlur}
-          isFaulty={Boolean(label.error)}
-          trailing={
-            onRemove && <FieldAction icon={Trash} label={t('calculator.costs.remove', { number })} onPress={onRemove} />
-          }
-        />
-      </Field>
+    <Row gap="xs" align="flex-start" style={styles.row}>
       <NumberInput
-        label={t('calculator.costs.amount', { number })}
+        label={label}
         unit={format.currencySymbol}
-        hint={hint}
-        value={row.amount}
-        error={amount.error}
-        onChange={(typed) => whole.setValue({ ...typedRow, amount: typed })}
-        onBlur={amount.onBlur}
+        hint={unitPrice ? t('calculator.costs.followsCatalogue', { price: format.money(unitPrice) }) : undefined}
+        value={amount}
+        error={error}
+        onChange={(typed) => setValue(withAmount(row, typed))}
+        onBlur={onBlur}
+        grow
       />
-    </Stack>
+      <View style={styles.besideInput}>
+        <FieldAction icon={Pencil} label={t('calculator.costs.edit', { label })} onPress={onEdit} />
+      </View>
+    </Row>
   );
 }
 
 export function CostItems(): ReactElement {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<CalculatorValues>();
-  const { costItems, size } = resultOf(values);
-  const setRows = (rows: CostRow[]): void => void setFieldValue('costItems', rows);
+  const { costItems: rows } = resultOf(values);
+  const { error } = useFormField('costItems');
+  const [editedIndex, setEditedIndex] = useState<number>();
+
+  function replace(index: number, edited: CostRow[]): void {
+    void setFieldValue('costItems', [...rows.slice(0, index), ...edited, ...rows.slice(index + 1)]);
+    setEditedIndex(undefined);
+  }
+
   return (
-    <CardList>
-      {costItems.map((row, index) => (
-        <CostFields
-          key={index}
-          index={index}
-          row={row}
-          panelCount={size?.panelCount}
-          onRemove={
-            costItems.length > 1 ? () => setRows(values.costItems.filter((_row, at) => at !== index)) : undefined
-          }
+    <Field label={t('calculator.costs.title')} error={error}>
+      <CardList>
+        {rows.map((row, index) => (
+          <CostField key={index} index={index} row={row} onEdit={() => setEditedIndex(index)} />
+        ))}
+        {rows.length < MAX_TYPED_ITEMS && (
+          <AddRow label={t('calculator.costs.add')} onPress={() => setEditedIndex(rows.length)} />
+        )}
+      </CardList>
+      {editedIndex !== undefined && (
+        <CostSheet
+          row={rows[editedIndex] ?? blankCost}
+          canRemove={editedIndex < rows.length}
+          onDone={(...edited) => replace(editedIndex, edited)}
+          onClose={() => setEditedIndex(undefined)}
         />
-      ))}
-      {costItems.length < MAX_COST_ITEMS - catalogueParts.length && (
-        <AddRow label={t('calculator.costs.add')} onPress={() => setRows([...values.costItems, blankCost])} />
       )}
-    </CardList>
+    </Field>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.md } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md },
+  besideInput: { marginTop: typeScale.label.lineHeight + space.sm, marginRight: -space.md },
+});

@@ -20,6 +20,9 @@ export type CostRow = Omit<CostItem, 'amount'> & { amount: number | null };
 
 export const blankCost: CostRow = { label: '', amount: null };
 
+/** A typed amount no longer follows the catalogue. */
+export const withAmount = ({ unitPrice, ...row }: CostRow, amount: number | null): CostRow => ({ ...row, amount });
+
 export type CalculatorValues = Partial<Omit<CalcInputs, 'costItems'>> & { costItems: CostRow[] };
 
 /** Each part is there as soon as the inputs that it rests on are valid. */
@@ -73,6 +76,6 @@ export function withPart(values: CalculatorValues, part: CataloguePart, item: St
     ...values,
     [`${part}Id`]: item?.id ?? null,
     wattPeak,
-    costItems: costItems.length ? costItems : [blankCost],
+    costItems,
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/Rows';
 import { Text } from '../../components/Text';
 import type { Format } from '../../i18n/format';
+import { quantityText } from '../../i18n/quoteFigures';
 
 interface Props {
   line: QuoteLine;
@@ -18,7 +19,7 @@ export const LineRow = memo(function LineRow({ line, format, onPress }: Props): 
   return (
     <ListRow
       title={line.label}
-      subtitle={`${format.number(line.qty)} × ${format.money(line.unitPrice)}`}
+      subtitle={`${quantityText(line, format)} × ${format.money(line.unitPrice)}`}
       trailing={
         <Text variant="small" tabular>
           {line.unitPrice ? format.money(lineTotal(line)) : t('quotes.line.included')}

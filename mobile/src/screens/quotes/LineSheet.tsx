@@ -15,7 +15,6 @@ import { useForm, valuesOf } from '../../components/form/useForm';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecord } from '../../hooks/useRecords';
 
 const amountSchema = quoteLineSchema.pick(['qty', 'unitPrice']);
 
@@ -30,7 +29,6 @@ interface Props {
 export function LineSheet({ line, lines, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const item = useRecord('stockItem', line.itemId);
   const others = lines.filter((other) => other !== line);
   const isNew = others.length === lines.length;
   const [place, setPlace] = useState(isNew ? lines.length : lines.indexOf(line as QuoteLine));
@@ -56,7 +54,7 @@ export function LineSheet({ line, lines, onChange, onClose }: Props): ReactEleme
     >
       <TextField name="label" label={t('quotes.line.label')} />
       <Row gap="md" align="flex-start">
-        <NumberField name="qty" label={t('quotes.line.qty')} unit={item?.unit} grow />
+        <NumberField name="qty" label={t('quotes.line.qty')} unit={line.unit ?? undefined} grow />
         <NumberField name="unitPrice" label={t('quotes.line.unitPrice')} unit={format.currencySymbol} grow />
       </Row>
       <Row>

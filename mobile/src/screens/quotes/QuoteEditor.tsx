@@ -1,3 +1,4 @@
+import { forecastGaps } from '@sunrafter/shared/finance/quoteForecast';
 import Eye from 'lucide-react-native/icons/eye';
 import Save from 'lucide-react-native/icons/save';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -35,6 +36,7 @@ export function QuoteEditor({ form, quote, isOvertaken, submit, job }: QuoteEdit
   const remove = useDeleteAndLeave(form);
   const { values, dirty } = form;
   const quoted = systemOf(values, useRecords());
+  const lacksInputs = values.showFinancials && Boolean(forecastGaps(quoted));
   const hasSpecs = Boolean(quoted.system ?? quoted.roof ?? quoted.components.length);
 
   return (
@@ -66,15 +68,19 @@ export function QuoteEditor({ form, quote, isOvertaken, submit, job }: QuoteEdit
         <NumberField name="vatPct" label={t('quotes.vat')} unit="%" placeholder="0" grow />
       </Row>
       <CardList>
-        <SwitchField name="showFinancials" label={t('quotes.showFinancials')} />
+        <SwitchField
+          name="showFinancials"
+          label={t('quotes.showFinancials')}
+          hint={lacksInputs ? t('quotes.noForecast') : undefined}
+        />
         <SwitchField
           name="showSpecs"
           label={t('quotes.showSpecs')}
           hint={values.showSpecs && !hasSpecs ? t('quotes.noSpecs') : undefined}
         />
       </CardList>
-      <SystemSection job={job} quoted={quoted} />
       <TotalsCard prices={pricesOf(values)} format={format} forecastFor={values.showFinancials ? quoted : null} />
+      <SystemSection job={job} quoted={quoted} startsOpen={lacksInputs} />
       <FormSection
         title={t('quotes.validityAndTerms')}
         summary={

@@ -45,10 +45,10 @@ export function QuoteLines(): ReactElement {
     setEdited({ qty: 1 });
   }
   /** The first panel line starts with as many panels as the design or calculation has. */
-  function addItem({ id, name, kind, unitPrice }: StockItem): void {
+  function addItem({ id, name, kind, unit, unitPrice }: StockItem): void {
     const { system, components } = systemOf(values, records);
     const isFirstPanel = kind === 'panel' && !components.some((component) => component.kind === 'panel');
-    setEdited({ itemId: id, label: name, unitPrice, qty: (isFirstPanel && system?.panelCount) || 1 });
+    setEdited({ itemId: id, label: name, unit, unitPrice, qty: (isFirstPanel && system?.panelCount) || 1 });
   }
 
   return (

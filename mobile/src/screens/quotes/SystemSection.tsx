@@ -15,8 +15,14 @@ import type { Draft } from './quoteForm';
 
 const PREFIX = 'assumptions.';
 
+interface Props {
+  job: Job;
+  quoted: QuotedSystem;
+  startsOpen: boolean;
+}
+
 /** Where the quote's size and forecast come from: a calculation and a design of its job, or a few inputs of its own. */
-export function SystemSection({ job, quoted }: { job: Job; quoted: QuotedSystem }): ReactElement {
+export function SystemSection({ job, quoted, startsOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { values, errors } = useFormikContext<Draft>();
@@ -42,7 +48,7 @@ export function SystemSection({ job, quoted }: { job: Job; quoted: QuotedSystem 
     <>
       <FormSection
         key={String(needsPrices)}
-        startsOpen={needsPrices && !(production && quoted.assumptions?.tariff)}
+        startsOpen={startsOpen}
         title={t('quotes.system.title')}
         summary={
           production ? t('quotes.system.produces', { kwh: kwhText(production, format) }) : t('quotes.system.unknown')

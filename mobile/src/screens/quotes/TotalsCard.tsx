@@ -7,7 +7,7 @@ import { Card, Divider } from '../../components/Card';
 import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { Format } from '../../i18n/format';
-import { sumRows } from '../../i18n/quoteSums';
+import { sumRows } from '../../i18n/quoteFigures';
 import { paybackText } from '../../i18n/solar';
 
 function Sum({ label, value, isTotal }: { label: string; value: string; isTotal?: boolean }): ReactElement {

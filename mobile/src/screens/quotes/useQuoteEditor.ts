@@ -32,7 +32,7 @@ export interface QuoteEditing {
 function requirePrintable(draft: Draft, records: Records): void {
   if (!draft.lines.length) throw new Refusal('quote_empty');
   const gaps = forecastGaps(quotedSystem(draft, records));
-  if (draft.showFinancials && Object.keys(gaps).length) throw new Refusal('invalid', gaps);
+  if (draft.showFinancials && gaps) throw new Refusal('invalid', gaps);
 }
 
 export function useQuoteEditor(opened: Quote | undefined, job: Job): QuoteEditing {
