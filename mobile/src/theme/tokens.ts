@@ -11,9 +11,9 @@ export const size = { touch: 44, control: 48, readable: 760, wide: 1120, desktop
 export const fonts = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
 
 export const typeScale = {
-  display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
-  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
-  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 25, letterSpacing: -0.2 },
+  display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 38, letterSpacing: -0.4 },
+  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32, letterSpacing: -0.3 },
+  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 27, letterSpacing: -0.2 },
   subheading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
   strong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },

@@ -11,9 +11,7 @@ export function ChangeDetails({ change }: { change: PendingChange }): ReactEleme
   return (
     <Stack gap="none">
       <Text variant="label">{headline(change)}</Text>
-      <TypedValues
-        values={details(change).filter(({ field }) => !/^(customer|request|project|quote|item)Id$/.test(field))}
-      />
+      <TypedValues values={details(change).filter(({ field }) => !field.endsWith('Id'))} />
     </Stack>
   );
 }
