@@ -63,12 +63,19 @@ test('two people book the parts list offline, and each missing part leaves stock
   const panel = await addItem(admin, 40);
   const inverter = await addItem(admin, 1, { name: 'Inverter' });
   const labour = await admin.post('/stock-items', { name: 'Labour', stocked: false });
-  const line = ({ id, name }: typeof panel, qty: number) => ({ itemId: id, label: name, qty, unitPrice: 200 });
+  const line = ({ id, name }: typeof panel, qty: number) => ({
+    itemId: id,
+    label: `${name} at €200`,
+    qty,
+    unitPrice: 200,
+  });
   const quote = await admin.post('/quotes', {
     projectId,
     lines: [line(panel, 14), line(inverter, 2), line(labour, 16)],
   });
   await admin.patch(`/quotes/${quote.id}`, { status: 'accepted' });
+  const { parts } = await installer.get(`/projects/${projectId}`);
+  expect(parts[0]).toEqual({ itemId: panel.id, label: 'Panel 440 W', qty: 14 });
   await admin.post('/stock-moves', { itemId: panel.id, delta: -4, reason: 'project_use', projectId });
 
   const pages = [await open(installer, `projects/${projectId}`), await open(sales, `projects/${projectId}`)];

@@ -43,8 +43,16 @@ export function requireJobLink(link: JobLink, records: Reader): JobLink {
 }
 
 /** An accepted quote gives its project a size and a parts list without prices. */
-export function equipProject(projectId: string, { lines, snapshot }: Quote, { update }: ConsequenceContext): void {
-  const parts = lines.flatMap(({ itemId, label, qty }) => (itemId ? [{ itemId, label, qty }] : []));
+export function equipProject(
+  projectId: string,
+  { lines, snapshot }: Quote,
+  { records, update }: ConsequenceContext,
+): void {
+  // Project staff get this list, and a line's typed label may mention a price, so the catalogue names each part.
+  const parts = lines.flatMap(({ itemId, qty }) => {
+    const item = records.get('stockItem', itemId);
+    return item ? { itemId, label: item.name, qty } : [];
+  });
   update('project', projectId, snapshot?.system ? { parts, systemKwp: snapshot.system.kwp } : { parts });
 }
 
