@@ -127,3 +127,15 @@ test('anyone edits a log entry, but deletes only their own', async ({ team, open
   await expect(tab(page, /^Quotes/).or(button(page, 'Delete customer'))).toBeHidden();
   await expect.poll(() => team.admin.list('/contact-logs')).toMatchObject([{ text: 'Wants two batteries' }]);
 });
+
+test('a long list stays virtual under another screen, and Back returns to the same place', async ({ team, open }) => {
+  await Promise.all(Array.from({ length: 80 }, (_, n) => team.admin.post('/customers', { name: `Farm ${100 + n}` })));
+  const page = await open(team.sales, 'customers');
+  await button(page, /^Farm 100/).hover();
+  await page.mouse.wheel(0, 3000);
+
+  await button(page, /^Farm 132/).click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Farm 132/)).toBeInViewport();
+  expect(await button(page, /^Farm/).count()).toBeLessThan(40);
+});
