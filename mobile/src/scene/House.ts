@@ -7,6 +7,7 @@ import { halves, painted, strokes, triangles } from './shapes';
 
 const RAIL_HEIGHT_M = 0.08;
 const FRAME_M = 0.03;
+const JOINT_M = 0.02;
 
 const grazed = new Color(roofColors.panelGrazed);
 const bright = new Color(roofColors.panelBright);
@@ -42,8 +43,14 @@ function surfaceOf({ outline }: FaceModel): Vector[] {
   return ShapeUtils.triangulateShape(fromAbove, []).flatMap((corners) => corners.map((index) => outline[index]!));
 }
 
-const wallsOf = ({ outline }: FaceModel): Vector[] =>
-  sidesOf(outline).flatMap(([a, b]) => halves([a, b, onGround(b), onGround(a)]));
+/** A wall under a ridge that two faces share would be inside the house, and show as a seam on the gable. */
+function outerWalls(faces: FaceModel[]): Vector[] {
+  const sides = faces.flatMap(({ outline }) => sidesOf(outline));
+  const meet = (a: Vector, b: Vector): boolean => a.every((part, axis) => Math.abs(part - b[axis]!) < JOINT_M);
+  return sides
+    .filter((side) => !sides.some((other) => other !== side && side.every((end) => other.some((at) => meet(end, at)))))
+    .flatMap(([a, b]) => halves([a, b, onGround(b), onGround(a)]));
+}
 
 const insideFrame = (panel: Vector[]): Vector[] =>
   panel.map((point, index) => {
@@ -61,7 +68,7 @@ export class House extends Group {
 
   constructor(faces: FaceModel[]) {
     super();
-    const [surfaces, walls] = [faces.flatMap(surfaceOf), faces.flatMap(wallsOf)];
+    const [surfaces, walls] = [faces.flatMap(surfaceOf), outerWalls(faces)];
     const mounted = faces.map(({ panels }) => panels.map((panel) => panel.map(onRails)));
     const matt = (points: Vector[], color: string): Mesh =>
       new Mesh(triangles(points), new MeshLambertMaterial({ color, ...underneath }));

@@ -36,7 +36,7 @@ export class RoofScene {
       1.45 * Math.max(LEAST_RADIUS_M, ridgeM, ...corners.map(([east, , south]) => Math.hypot(east, south)));
     this.house = new House(model.faces);
     this.ground = new Ground(radiusM, model.compass, this.house.body);
-    this.sky = new Sky(radiusM * 0.92, ridgeM);
+    this.sky = new Sky(radiusM * 0.84, ridgeM + radiusM * 0.14);
     this.scene.add(this.house, this.ground, this.sky);
 
     this.renderer = new WebGLRenderer({ canvas, context, stencil: true });
@@ -50,7 +50,7 @@ export class RoofScene {
       maxTargetRadius: radiusM,
       maxPolarAngle: Math.PI / 2,
     });
-    orbit.target.set(0, radiusM * 0.31 + ridgeM / 2, 0);
+    orbit.target.set(0, radiusM * 0.33 + ridgeM / 2, 0);
     this.camera.position.copy(orbit.target).addScaledVector(firstViewpoint(model.front), radiusM * VIEW.radii);
     orbit.update();
 

@@ -2,7 +2,7 @@ import type { Panel, PanelSpecs, Roof } from '../entities/roofDesign';
 import { ensure, memoize } from '../memoize';
 import { cosDeg } from './angles';
 import { heading } from './ground';
-import { centreOf, dot, minus, shrink, type Box, type Point, type Size } from './polygon';
+import { centreOf, dot, shrink, type Box, type Point, type Size } from './polygon';
 import { isWithinSetback } from './setback';
 import { footprintOf } from './slope';
 
@@ -25,13 +25,12 @@ interface Patch extends Size {
 const extentAlong = ({ axes, width, height }: Patch, axis: Point): number =>
   Math.abs(dot(axes[0], axis)) * width + Math.abs(dot(axes[1], axis)) * height;
 
+const meetOn = (axis: Point, a: Patch, b: Patch): boolean =>
+  2 * Math.abs(dot(a.centre, axis) - dot(b.centre, axis)) < extentAlong(a, axis) + extentAlong(b, axis);
+
 /** Two rectangles are apart exactly if one of their four axes separates them. */
-function overlap(a: Patch, b: Patch): boolean {
-  const offset = minus(a.centre, b.centre);
-  const meetOn = (axis: Point): boolean =>
-    2 * Math.abs(dot(offset, axis)) < extentAlong(a, axis) + extentAlong(b, axis);
-  return a.axes.every(meetOn) && b.axes.every(meetOn);
-}
+const overlap = (a: Patch, b: Patch): boolean =>
+  meetOn(a.axes[0], a, b) && meetOn(a.axes[1], a, b) && meetOn(b.axes[0], a, b) && meetOn(b.axes[1], a, b);
 
 /** Patches filed by square of ground, so that each is compared only with those around it. */
 class TakenGround {

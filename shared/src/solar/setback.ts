@@ -12,25 +12,29 @@ export interface Span {
   to: number;
 }
 
+function widen(span: Span, x: number, reach: number): void {
+  span.from = Math.min(span.from, x - reach);
+  span.to = Math.max(span.to, x + reach);
+}
+
 /** The part of a horizontal band that comes within `margin` of the edge. That zone is convex, so it is one span. */
 function blockedSpan(edge: Edge, margin: number, bottom: number, top: number): Span | undefined {
-  const [a, b] = edge;
+  const { 0: a, 1: b } = edge;
   if (Math.min(a.y, b.y) - margin >= top || Math.max(a.y, b.y) + margin <= bottom) return undefined;
 
-  const xs: number[] = [];
+  const span = { from: Infinity, to: -Infinity };
   for (const { x, y } of edge) {
     const gap = Math.max(bottom - y, y - top, 0);
-    const reach = Math.sqrt(margin ** 2 - gap ** 2);
-    if (gap <= margin) xs.push(x - reach, x + reach);
+    if (gap <= margin) widen(span, x, Math.sqrt(margin ** 2 - gap ** 2));
   }
-  const aside = times({ x: b.y - a.y, y: a.x - b.x }, margin / distance(a, b));
-  for (const side of [1, -1]) {
+  const aside = margin / distance(a, b);
+  for (const side of [aside, -aside]) {
     for (const level of [bottom, top]) {
-      const share = (level - a.y - side * aside.y) / (b.y - a.y);
-      if (share >= 0 && share <= 1) xs.push(along(edge, share).x + side * aside.x);
+      const share = (level - a.y - side * (a.x - b.x)) / (b.y - a.y);
+      if (share >= 0 && share <= 1) widen(span, a.x + share * (b.x - a.x) + side * (b.y - a.y), 0);
     }
   }
-  return xs.length ? { from: Math.min(...xs), to: Math.max(...xs) } : undefined;
+  return span.from <= span.to ? span : undefined;
 }
 
 export function isWithinSetback(face: Face, box: Box): boolean {
@@ -45,10 +49,12 @@ export function isWithinSetback(face: Face, box: Box): boolean {
 /** Where a row from `bottom` to `top` is usable over its whole height, from left to right. */
 export function usableSpans(face: Face, bottom: number, top: number): Span[] {
   const { edges } = slopeOf(face);
-  const blocked = edges
-    .map((edge) => blockedSpan(edge, face.setbackM, bottom, top))
-    .filter((span) => span !== undefined)
-    .sort((a, b) => a.from - b.from);
+  const blocked: Span[] = [];
+  for (const edge of edges) {
+    const span = blockedSpan(edge, face.setbackM, bottom, top);
+    if (span) blocked.push(span);
+  }
+  blocked.sort((a, b) => a.from - b.from);
 
   const spans: Span[] = [];
   let reached = blocked[0]?.to ?? 0;

@@ -16,10 +16,11 @@ import { useDelete } from '../../hooks/useDelete';
 import { useJob, type Job } from '../../hooks/useJob';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useActor } from '../../hooks/useStore';
-import { blankDraft, draftOf, gapOf, isComplete, steps, type Step } from './draft';
+import { blankDraft, draftOf, gapOf, openStep, steps } from './draft';
 import { StepContent } from './StepContent';
 import { StepTabs } from './StepTabs';
 import { useHistory } from './useHistory';
+import { useKeptWork, type KeptWork } from './useKeptWork';
 import { useSaveDesign } from './useSaveDesign';
 
 type AfterSave = 'stay' | 'leave' | 'calculate';
@@ -47,12 +48,22 @@ export function Designer({ opened, onSaved, ...props }: Props): ReactElement {
   const { site, customer } = useJob(job);
   const [clean, setClean] = useState(() => (opened ? draftOf(opened) : blankDraft(site, customer)));
   const { present: draft, position, canRedo, change, travel } = useHistory(clean);
-  const [step, setStep] = useState<Step>(() => steps.find((name) => !isComplete(clean, name))!);
+  const [step, setStep] = useState(() => openStep(clean));
   const [awaitsJob, setAwaitsJob] = useState<AfterSave>();
   const [isLeaving, setLeaving] = useState(false);
   const isSaving = useRef(false);
 
-  useLeaveGuard(!isLeaving && !isEqual(draft, clean));
+  function resume({ draft: kept, version }: KeptWork): void {
+    change(kept);
+    setStep(openStep(kept));
+    if (opened) setSaved({ ...opened, version: version ?? opened.version });
+    showToast(t('roof.restored'), 'info');
+  }
+
+  const unsaved = isLeaving || isEqual(draft, clean) ? undefined : draft;
+  const workName = saved?.id ?? job.projectId ?? job.requestId ?? 'new';
+  useKeptWork(workName, { draft: unsaved, version: saved?.version }, resume);
+  useLeaveGuard(Boolean(unsaved));
   useEffect(() => {
     if (isLeaving) navigation.goBack();
   }, [isLeaving, navigation]);

@@ -10,12 +10,7 @@ import { themedStyles } from '../../theme/useTheme';
 export function Hint({ hint, refusal }: { hint: string; refusal?: string }): ReactElement {
   const styles = useStyles();
   return (
-    <Row
-      key={refusal}
-      role={refusal ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.hint, Boolean(refusal) && styles.refusal]}
-    >
+    <Row key={refusal} role={refusal ? 'alert' : undefined} style={[styles.hint, Boolean(refusal) && styles.refusal]}>
       {refusal ? <Icon icon={noticeIcons.error} tone="error" size={16} /> : null}
       <Text
         variant={refusal ? 'tag' : 'caption'}

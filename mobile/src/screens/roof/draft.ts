@@ -55,6 +55,9 @@ export const isComplete = (draft: Draft, step: Step): boolean =>
     sun: false,
   })[step];
 
+/** The first step that has something left to do. */
+export const openStep = (draft: Draft): Step => steps.find((step) => !isComplete(draft, step))!;
+
 interface Gap {
   step: Step;
   reason: 'site' | 'trace' | 'faces' | 'panels' | 'misfits';

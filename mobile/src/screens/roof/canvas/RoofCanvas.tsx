@@ -25,22 +25,23 @@ function SizedCanvas({ size, draft, hint, refusal, children, ...tools }: Props &
   const { t } = useTranslation();
   const maps = useMaps();
   const wholeRoof = () => ({ faceCount: draft.faces.length, points: faceShapes(draft).flat() });
-  // The view is fitted when a face comes or goes, and holds still while one is reshaped.
   const [framing, setFraming] = useState<ReturnType<typeof wholeRoof> & { camera?: Camera }>(wholeRoof);
-  if (framing.faceCount !== draft.faces.length) setFraming(wholeRoof());
+  // A measured face may land out of sight. A traced one is in view, and so is the rest of the roof still to trace.
+  if (framing.faceCount !== draft.faces.length)
+    setFraming(draft.faces.at(-1)?.measured ? wholeRoof() : { ...framing, faceCount: draft.faces.length });
 
   const viewOf = ({ camera, points }: typeof framing): Viewport => ({ ...size, ...(camera ?? cameraOn(points, size)) });
   const moveCamera = (move: (view: Viewport) => Camera): void =>
     setFraming((current) => ({ ...current, camera: move(viewOf(current)) }));
   const view = viewOf(framing);
-  const { gesture, ...wheel } = useCanvasGestures(view, moveCamera, tools);
+  const { gesture, listeners } = useCanvasGestures(view, moveCamera, tools);
   const Imagery = draft.hasSite ? maps?.Imagery : undefined;
 
   return (
     <>
       {Imagery && <Imagery {...view} centre={positionOf(toLngLat(draft, view.centre))} />}
       <GestureDetector gesture={gesture}>
-        <View {...wheel} accessible role="img" aria-label={t('roof.canvas.label')} style={StyleSheet.absoluteFill}>
+        <View {...listeners} accessible role="img" aria-label={t('roof.canvas.label')} style={StyleSheet.absoluteFill}>
           <View style={styles.drawing}>
             <Svg {...size}>
               {!Imagery && <GroundGrid view={view} />}

@@ -1,5 +1,5 @@
 import { minus, type Point } from '@sunrafter/shared/solar/polygon';
-import { useRef, type WheelEvent } from 'react';
+import { useRef, type SyntheticEvent, type WheelEvent } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { size } from '../../../theme/tokens';
 import { fromScreen, panned, zoomed, type Camera, type Viewport } from './viewport';
@@ -22,11 +22,14 @@ export interface CanvasTools {
   onGrab?(point: Point, reachM: number): Drag | undefined;
 }
 
+/** A browser follows a tap with a click, which would land on whatever sheet the tap has just opened. */
+const onTouchEnd = (event: SyntheticEvent): void => event.preventDefault();
+
 export function useCanvasGestures(
   view: Viewport,
   moveCamera: (move: (view: Viewport) => Camera) => void,
   { onTap, onGrab }: CanvasTools,
-): { gesture: ComposedGesture; onWheel(event: WheelEvent): void } {
+): { gesture: ComposedGesture; listeners: object } {
   const touch = useRef<{ start: Point; drag?: Drag }>({ start: view.centre });
   const reachM = size.touch / 2 / view.pixelsPerM;
   const travelled = (finger: Point): Point => minus(fromScreen(view, finger), touch.current.start);
@@ -66,5 +69,5 @@ export function useCanvasGestures(
     moveCamera((current) => zoomed(current, 2 ** (-deltaY / WHEEL_PX_PER_DOUBLING), focus));
   }
 
-  return { gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap), onWheel };
+  return { gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap), listeners: { onWheel, onTouchEnd } };
 }

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/form/Field';
+import { ClearButton } from '../../../components/form/FieldButton';
 import { Input } from '../../../components/form/Input';
 import { useFormat } from '../../../hooks/useFormat';
 import { withSite, type Draft, type StepProps } from '../draft';
@@ -35,6 +36,7 @@ export function CoordinatesField({ draft, onChange }: StepProps): ReactElement {
   }
 
   const label = t('roof.site.coordinates');
+  const shown = typing?.text ?? current;
   const isRead = typing && typing.after !== typing.before;
   return (
     <Field
@@ -45,14 +47,14 @@ export function CoordinatesField({ draft, onChange }: StepProps): ReactElement {
       <Input
         aria-label={label}
         icon={MapPin}
-        value={typing?.text ?? current}
+        value={shown}
         onChangeText={type}
         placeholder={t('roof.site.coordinatesExample')}
         isFaulty={Boolean(typing?.problem)}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        selectTextOnFocus
+        trailing={shown !== '' && <ClearButton label={label} onPress={() => type('')} />}
       />
     </Field>
   );

@@ -1,6 +1,6 @@
 import { isDay } from '@sunrafter/shared/dates';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
@@ -8,23 +8,20 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useServices } from '../../../hooks/useServices';
 import { radius, space } from '../../../theme/tokens';
 import { themedStyles } from '../../../theme/useTheme';
-
-interface Props {
-  day: string;
-  onChange(day: string): void;
-}
+import { useSunDay } from './SunClock';
 
 /** A half-typed date stays in the input, and the sun keeps to the last whole one. */
-export const DayPicker = memo(function DayPicker({ day, onChange }: Props): ReactElement {
+export function DayPicker(): ReactElement {
   const { t } = useTranslation();
   const { DateInput } = useServices();
   const styles = useStyles();
   const format = useFormat();
+  const { day, setDay } = useSunDay();
   const [typed, setTyped] = useState<string | null>(day);
 
   function change(next: string | null): void {
     setTyped(next);
-    if (next && isDay(next)) onChange(next);
+    if (next && isDay(next)) setDay(next);
   }
 
   return (
@@ -33,7 +30,7 @@ export const DayPicker = memo(function DayPicker({ day, onChange }: Props): Reac
       <DateInput mode="date" label={t('roof.sun.day')} value={typed} text={format.day(day)} onChange={change} />
     </Row>
   );
-});
+}
 
 const useStyles = themedStyles((theme) => ({
   pill: {

@@ -9,6 +9,7 @@ import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { roofColors } from '../../../theme/roofColors';
 import { brand, radius, size, space } from '../../../theme/tokens';
+import { clockText, twoDigits, useSunDay, useSunMoment } from './SunClock';
 
 const STEP_MINUTES = 5;
 const THUMB = 26;
@@ -27,10 +28,6 @@ const NUDGES: Record<string, number> = {
 };
 const SWIPES = [{ name: 'increment' }, { name: 'decrement' }];
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
-
-export const clockText = (minute: number): string => `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
-
 const onStep = (minute: number): number =>
   Math.min(DAY_MINUTES, Math.max(0, Math.round(minute / STEP_MINUTES) * STEP_MINUTES));
 
@@ -43,18 +40,14 @@ const colorOf = (sun: SunPosition): string =>
         ? brand.amber
         : brand.sun;
 
-interface TrackProps {
-  sunAt(minute: number): SunPosition;
-  onChange(minute: number): void;
-}
-
 /** The day's light along the hours. It takes the touches, and is not drawn again while the thumb moves. */
-const Track = memo(function Track({ sunAt, onChange }: TrackProps): ReactElement {
+const Track = memo(function Track(): ReactElement {
+  const { sunAt, setMinute } = useSunDay();
   const [width, setWidth] = useState(0);
   const slide = useMemo(() => {
-    const moveTo = ({ x }: { x: number }): void => onChange(onStep(((x - THUMB / 2) / (width - THUMB)) * DAY_MINUTES));
+    const moveTo = ({ x }: { x: number }): void => setMinute(onStep(((x - THUMB / 2) / (width - THUMB)) * DAY_MINUTES));
     return Gesture.Pan().runOnJS(true).minDistance(0).onBegin(moveTo).onUpdate(moveTo);
-  }, [width, onChange]);
+  }, [width, setMinute]);
   const [first, second, ...rest] = Array.from({ length: TRACK_STOPS + 1 }, (_, stop) =>
     colorOf(sunAt((stop * DAY_MINUTES) / TRACK_STOPS)),
   );
@@ -80,13 +73,11 @@ const Track = memo(function Track({ sunAt, onChange }: TrackProps): ReactElement
   );
 });
 
-export function HourSlider({
-  minute,
-  valueText,
-  ...track
-}: TrackProps & { minute: number; valueText: string }): ReactElement {
+export function HourSlider(): ReactElement {
   const { t } = useTranslation();
-  const nudge = (name: string): void => track.onChange(onStep(minute + (NUDGES[name] ?? 0)));
+  const { zone, setMinute } = useSunDay();
+  const { minute } = useSunMoment();
+  const nudge = (name: string): void => setMinute(onStep(minute + (NUDGES[name] ?? 0)));
   const keyboard = { onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => nudge(nativeEvent.key) };
   return (
     <View
@@ -98,11 +89,11 @@ export function HourSlider({
       aria-valuemin={0}
       aria-valuemax={DAY_MINUTES}
       aria-valuenow={minute}
-      aria-valuetext={valueText}
+      aria-valuetext={`${clockText(minute)} ${zone}`}
       accessibilityActions={SWIPES}
       onAccessibilityAction={({ nativeEvent }) => nudge(nativeEvent.actionName)}
     >
-      <Track {...track} />
+      <Track />
       <View style={styles.run}>
         <View style={[styles.thumb, { left: `${(100 * minute) / DAY_MINUTES}%` }]} />
       </View>

@@ -1,6 +1,5 @@
 import type { Roof } from '@sunrafter/shared/entities/roofDesign';
 import { exposureOf } from '@sunrafter/shared/solar/sunlight';
-import type { SunPosition } from '@sunrafter/shared/solar/sunPosition';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,18 +10,17 @@ import type { SceneState, ToScene } from '../../../scene/messages';
 import { scenePage } from '../../../scene/page.generated';
 import type { WebPageHandle } from '../../../services/roof';
 import { roofModel, sunPath, vectorTo } from './sceneModel';
+import { useSunDay, useSunMoment } from './SunClock';
 
-interface Props {
-  /** The page builds one roof, so another needs another `key`. */
-  roof: Roof;
-  sunAt(minute: number): SunPosition;
-  sun: SunPosition;
-}
-
-/** The roof in 3D. Moving the sun sends the page its direction and one number for each face. */
-export function RoofView({ roof, sunAt, sun }: Props): ReactElement {
+/**
+ * The roof in 3D. Moving the sun sends the page only its direction and one number for each face. The page builds one
+ * roof, so another needs another `key`.
+ */
+export function RoofView({ roof }: { roof: Roof }): ReactElement {
   const { t } = useTranslation();
   const { WebPage } = useServices();
+  const { sunAt } = useSunDay();
+  const { sun } = useSunMoment();
   const page = useRef<WebPageHandle>(null);
   // A new object for each report, so that a page which the system has restarted is sent everything again.
   const [report, setReport] = useState<{ state: SceneState }>();
