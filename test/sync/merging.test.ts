@@ -200,7 +200,9 @@ test('the children of a refused create fail with it, and go through once it is m
 
 test('the stamps of removed tags do not pile up', async ({ server, team, job: { customerId } }) => {
   for (let round = 0; round < 6; round++) {
-    await team.admin.patch(`/customers/${customerId}`, { tags: { remove: Array.from({ length: 100 }, (_, index) => `${round}-${index}`) } });
+    await team.admin.patch(`/customers/${customerId}`, {
+      tags: { remove: Array.from({ length: 100 }, (_, index) => `${round}-${index}`) },
+    });
   }
   const stamps = JSON.parse(server.services.db.value('SELECT stamps FROM customers WHERE id = ?', customerId));
   expect(Object.keys(stamps).filter((key) => key.startsWith('tags/'))).toHaveLength(400);
