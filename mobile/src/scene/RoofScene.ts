@@ -7,7 +7,7 @@ import { Sky } from './Sky';
 
 const LEAST_RADIUS_M = 4;
 
-const VIEW = { fieldDeg: 18, radii: 6.5, narrowestAspect: 1.04 };
+const VIEW = { fieldDeg: 18, radii: 6.85, narrowestAspect: 0.98 };
 
 /** From the side enough to show depth, and as low as still shows the panels, which keeps the sun above the house. */
 function firstViewpoint({ azimuthDeg, tiltDeg }: RoofModel['front']): Vector3 {

@@ -1,5 +1,4 @@
 import { parsePosition, type PositionProblem } from '@sunrafter/shared/text/parsePosition';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/form/Field';
@@ -46,7 +45,6 @@ export function CoordinatesField({ draft, onChange }: StepProps): ReactElement {
     >
       <Input
         aria-label={label}
-        icon={MapPin}
         value={shown}
         onChangeText={type}
         placeholder={t('roof.site.coordinatesExample')}

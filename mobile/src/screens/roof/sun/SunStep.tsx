@@ -79,9 +79,15 @@ export function SunStep({ roof, revision, actions }: Props): ReactElement {
     <SunClock site={roof}>
       <Workbench stage={stage}>
         <Row wrap align="stretch">
-          <Stat value={format.number(roof.panels.length)} label={t('roof.steps.panels')} />
-          <Stat value={format.number(roofKwp(roof))} label={t('roof.sun.kwp')} />
-          <LitPanels roof={roof} />
+          <View style={styles.figure}>
+            <Stat value={format.number(roof.panels.length)} label={t('roof.steps.panels')} />
+          </View>
+          <View style={styles.figure}>
+            <Stat value={format.number(roofKwp(roof))} label={t('roof.sun.kwp')} />
+          </View>
+          <View style={styles.figure}>
+            <LitPanels roof={roof} />
+          </View>
         </Row>
         <Card style={styles.clock}>
           <Row justify="space-between">
@@ -101,5 +107,7 @@ export function SunStep({ roof, revision, actions }: Props): ReactElement {
 const styles = StyleSheet.create({
   readout: { padding: space.sm, pointerEvents: 'none' },
   actions: { position: 'absolute', top: space.sm, right: space.sm },
+  // Tiles as wide as their figures share one line on a narrow phone, which keeps the slider in sight.
+  figure: { flexGrow: 1 },
   clock: { padding: space.md, gap: space.xs },
 });
