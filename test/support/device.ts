@@ -7,6 +7,7 @@ import { createStore } from '../../mobile/src/store/createStore';
 import { selectRefused, selectWaiting } from '../../mobile/src/store/syncSelectors';
 import { Account } from '../../mobile/src/sync/Account';
 import type { FileOwner } from '../../mobile/src/sync/Editor';
+import { isUpload } from '../../mobile/src/sync/pendingChange';
 import type { Api } from './api';
 import { Disk } from './disk';
 
@@ -122,9 +123,11 @@ export class TestDevice {
   /** Sends changes, then files, and pulls. */
   async sync() {
     await this.account.engine?.syncNow();
-    if (!this.waiting.some(({ entity }) => entity === 'fileRecord')) return;
-    await this.account.engine?.upload().catch(() => undefined);
-    await this.account.engine?.syncNow();
+    for (let left = Infinity; this.waiting.some(isUpload) && this.waiting.length < left; ) {
+      left = this.waiting.length;
+      await this.account.engine?.upload().catch(() => undefined);
+      await this.account.engine?.syncNow();
+    }
   }
 
   async create<E extends EntityName>(entity: E, fields: Partial<RecordOf<E>>, id?: string) {
