@@ -5,6 +5,8 @@ export interface BarChart {
   /** Each group's bars stand side by side. Leave labels blank where they would crowd. */
   groups: readonly { label: string; bars: readonly { value: number; color: string }[] }[];
   legend: readonly { label: string; color: string }[];
+  /** What the groups' labels count, shown before the first. */
+  groupName?: string;
   /** A dashed line across the bars. */
   threshold?: { value: number; label: string };
   formatValue(value: number): string;
@@ -37,7 +39,10 @@ function ticksUpTo(highest: number): number[] {
 }
 
 /** An SVG of values from 0 upward, as wide as the page unless its look says otherwise. */
-export function barChart({ groups, legend, threshold, formatValue }: BarChart, look: ChartLook = onPaper): Html {
+export function barChart(
+  { groups, groupName, legend, threshold, formatValue }: BarChart,
+  look: ChartLook = onPaper,
+): Html {
   const { width, height, fontSize } = look;
   const widthOf = (text: string): number => text.length * fontSize * 0.6;
   const ticks = ticksUpTo(
@@ -89,6 +94,7 @@ export function barChart({ groups, legend, threshold, formatValue }: BarChart, l
       label && text(label, middle, height - fontSize / 2, 'middle'),
     ];
   });
+  const name = groupName && text(groupName, left - fontSize / 2, height - fontSize / 2, 'end');
   const line = threshold && [
     level(threshold.value, look.text, '4 3'),
     text(threshold.label, left + fontSize / 3, yOf(threshold.value) - fontSize / 2, 'start', look.text),
@@ -99,6 +105,6 @@ export function barChart({ groups, legend, threshold, formatValue }: BarChart, l
     height="${height}"
     viewBox="0 0 ${width} ${height}"
   >
-    ${[keys, axis, columns, line]}
+    ${[keys, axis, name, columns, line]}
   </svg>`;
 }

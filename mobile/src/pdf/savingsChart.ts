@@ -7,9 +7,10 @@ import { ink } from './paper';
 /** Cumulative savings, which turn green in the year that they pass the cost. */
 export const savingsChart = (years: Payback['years'], cost: number, t: TFunction, format: Format): BarChart => ({
   groups: years.map(({ year, cumulative, balance }) => ({
-    label: year === 1 ? t('calculator.chart.firstYear') : year % 5 ? '' : String(year),
+    label: year % 5 ? '' : String(year),
     bars: [{ value: cumulative, color: balance < 0 ? ink.orange : ink.green }],
   })),
+  groupName: t('pdf.analysis.year'),
   legend: [
     { label: t('calculator.chart.payingBack'), color: ink.orange },
     { label: t('calculator.chart.paidBack'), color: ink.green },

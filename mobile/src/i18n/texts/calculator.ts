@@ -54,7 +54,6 @@ export const calculator = defineTexts({
     },
     chart: {
       title: 'Cumulative savings',
-      firstYear: 'Year 1',
       payingBack: 'Paying back',
       paidBack: 'In profit',
       cost: 'Cost',
@@ -115,7 +114,6 @@ export const calculator = defineTexts({
     },
     chart: {
       title: 'Kumulierte Ersparnis',
-      firstYear: 'Jahr 1',
       payingBack: 'Amortisation',
       paidBack: 'Im Gewinn',
       cost: 'Kosten',

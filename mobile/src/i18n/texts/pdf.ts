@@ -33,6 +33,7 @@ export const pdf = defineTexts({
       title: 'Financial analysis',
       summary:
         'Payback takes {{payback}}. In {{years}} years the system is expected to save {{saved}}, for an investment of {{cost}}.',
+      byYear: 'Savings by year',
       year: 'Year',
       production: 'Production',
       saving: 'Saving',
@@ -86,6 +87,7 @@ export const pdf = defineTexts({
       title: 'Wirtschaftlichkeit',
       summary:
         'Die Amortisation dauert {{payback}}. In {{years}} Jahren spart die Anlage voraussichtlich {{saved}}, bei einer Investition von {{cost}}.',
+      byYear: 'Ersparnis nach Jahren',
       year: 'Jahr',
       production: 'Ertrag',
       saving: 'Ersparnis',

@@ -14,6 +14,8 @@ export const quotes = defineTexts({
       first: 'Write the first quote',
     },
     line: {
+      none: 'No lines yet',
+      noneHint: 'Pick from the catalogue, or type your own.',
       add: 'Add line',
       free: 'Type a line of your own',
       fromCalculation: 'Take the lines from the calculation',
@@ -63,15 +65,17 @@ export const quotes = defineTexts({
       expired: 'Its last valid day has passed. Choose a later one under “Validity and terms”.',
     },
     answered: 'Answered',
-    accepted: {
-      title: 'Has the customer accepted?',
-      message: 'The project takes its size and parts list from this quote. This can’t be undone.',
-      confirm: 'Mark accepted',
-    },
-    rejected: {
-      title: 'Has the customer said no?',
-      message: 'This can’t be undone, but you can revise the quote and send a new one.',
-      confirm: 'Mark rejected',
+    answer: {
+      accepted: {
+        title: 'Has the customer accepted?',
+        message: 'The project takes its size and parts list from this quote. This can’t be undone.',
+        confirm: 'Mark accepted',
+      },
+      rejected: {
+        title: 'Has the customer said no?',
+        message: 'This can’t be undone, but you can revise the quote and send a new one.',
+        confirm: 'Mark rejected',
+      },
     },
     convert: 'Convert to project',
     openProject: 'Open project',
@@ -93,6 +97,8 @@ export const quotes = defineTexts({
       first: 'Erstes Angebot schreiben',
     },
     line: {
+      none: 'Noch keine Positionen',
+      noneHint: 'Aus dem Katalog wählen oder frei eingeben.',
       add: 'Position hinzufügen',
       free: 'Freie Position eingeben',
       fromCalculation: 'Positionen aus der Berechnung übernehmen',
@@ -132,11 +138,11 @@ export const quotes = defineTexts({
     share: 'PDF teilen',
     shareDraft: 'Entwurfs-PDF',
     send: {
-      action: 'PDF senden',
+      action: 'Senden',
       title: '{{number}} senden?',
       message:
         'Preise und Bedingungen stehen dann fest, und Sie erhalten das PDF zum Weitergeben. Für spätere Änderungen überarbeiten Sie das Angebot.',
-      confirm: 'Senden',
+      confirm: 'Jetzt senden',
       done: 'Als gesendet markiert',
       notYet: 'Noch nicht versandfertig',
       noLines: 'Fügen Sie zuerst mindestens eine Position hinzu.',
@@ -145,16 +151,18 @@ export const quotes = defineTexts({
         'Die Gültigkeit ist bereits abgelaufen. Wählen Sie unter „Gültigkeit und Bedingungen“ ein späteres Datum.',
     },
     answered: 'Antwort',
-    accepted: {
-      title: 'Hat der Kunde zugesagt?',
-      message:
-        'Das Projekt übernimmt Anlagengröße und Stückliste aus diesem Angebot. Das lässt sich nicht rückgängig machen.',
-      confirm: 'Ja, zugesagt',
-    },
-    rejected: {
-      title: 'Hat der Kunde abgesagt?',
-      message: 'Das lässt sich nicht rückgängig machen. Sie können das Angebot aber überarbeiten und neu senden.',
-      confirm: 'Ja, abgesagt',
+    answer: {
+      accepted: {
+        title: 'Hat der Kunde zugesagt?',
+        message:
+          'Das Projekt übernimmt Anlagengröße und Stückliste aus diesem Angebot. Das lässt sich nicht rückgängig machen.',
+        confirm: 'Ja, zugesagt',
+      },
+      rejected: {
+        title: 'Hat der Kunde abgesagt?',
+        message: 'Das lässt sich nicht rückgängig machen. Sie können das Angebot aber überarbeiten und neu senden.',
+        confirm: 'Ja, abgesagt',
+      },
     },
     convert: 'In Projekt umwandeln',
     openProject: 'Projekt öffnen',

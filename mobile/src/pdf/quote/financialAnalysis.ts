@@ -7,6 +7,8 @@ import { savingsChart } from '../savingsChart';
 import { DENSE, facts, table } from '../table';
 import type { QuoteContext } from './quoteContext';
 
+const caption = (text: string): Part => paragraph(text, { bold: true, above: 8, below: 3 });
+
 /** The first five years, every fifth after that, and the one in which the system has paid for itself. */
 function savingTable({ years }: Forecast, { t, format }: QuoteContext): Part {
   const turningYear = years.find(({ balance }) => balance >= 0)?.year;
@@ -24,7 +26,6 @@ function savingTable({ years }: Forecast, { t, format }: QuoteContext): Part {
         look: year === turningYear ? 'marked' : 'plain',
       })),
     DENSE,
-    10,
   );
 }
 
@@ -66,10 +67,10 @@ export function financialAnalysis(context: QuoteContext): Part {
     together(
       heading(t('pdf.analysis.title')),
       paragraph(summary),
-      paragraph(t('calculator.chart.title'), { bold: true, above: 8, below: 3 }),
+      caption(t('calculator.chart.title')),
       barChart(savingsChart(years, cost, t, format)),
     ),
-    together(savingTable(forecast, context)),
+    together(caption(t('pdf.analysis.byYear')), savingTable(forecast, context)),
     assumptionList(forecast, context),
   ];
 }

@@ -37,9 +37,11 @@ function roofFaces(roof: Roof, { t, format }: QuoteContext): Part {
       { label: t('pdf.specs.tilt'), width: 22, align: 'right' },
       { label: t('calculator.results.panelCount'), width: 22, align: 'right' },
     ],
-    roof.faces.map((face, index) => ({
-      cells: [index + 1, degrees(face.azimuthDeg), degrees(face.tiltDeg), format.number(panelsOn(roof, face).length)],
-    })),
+    roof.faces
+      .filter((face) => panelsOn(roof, face).length)
+      .map((face, index) => ({
+        cells: [index + 1, degrees(face.azimuthDeg), degrees(face.tiltDeg), format.number(panelsOn(roof, face).length)],
+      })),
     DENSE,
     10,
   );
@@ -74,7 +76,7 @@ function components({ snapshot, t, format }: QuoteContext): Part {
 
 export function specifications(context: QuoteContext): Part {
   const { quote, snapshot, t } = context;
-  const roof = snapshot.roof?.faces.length ? snapshot.roof : null;
+  const roof = snapshot.roof?.panels.length ? snapshot.roof : null;
   if (!quote.showSpecs || !(roof || snapshot.system || snapshot.components.length)) return null;
   const summary = roof
     ? panes([

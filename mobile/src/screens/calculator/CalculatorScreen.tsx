@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { NumberField } from '../../components/form/NumberField';
 import { FormFailure } from '../../components/form/Submit';
 import { JobPicker } from '../../components/JobPicker';
 import { Row, Stack } from '../../components/Layout';
+import { Section } from '../../components/Section';
 import { WithOpenedRecord } from '../../components/WithRecord';
 import { useDeleteAndLeave } from '../../hooks/useDeleteAndLeave';
 import { useJob } from '../../hooks/useJob';
@@ -21,7 +21,7 @@ import { FinerAssumptionFields, finerAssumptions, TariffField, YieldField } from
 import { resultOf } from './calculatorForm';
 import { CostItems } from './CostItems';
 import { PartField } from './PartField';
-import { Results, ResultStrip } from './Results';
+import { ResultStrip, ResultTiles, SavingsCard } from './Results';
 import { useCalculator, type CalculatorStart } from './useCalculator';
 
 function Calculator(start: CalculatorStart): ReactElement {
@@ -50,13 +50,13 @@ function Calculator(start: CalculatorStart): ReactElement {
           />
         )
       }
-      pinned={!isDesktop && <ResultStrip result={result} />}
+      pinned={isDesktop ? <ResultTiles result={result} /> : <ResultStrip result={result} />}
       footer={
         <>
           <FormFailure />
           <ButtonRow>
             <Button variant="secondary" label={t('common.save')} onPress={() => submit('save')} />
-            <Button icon={FileText} label={t('calculator.makeQuote')} onPress={() => submit('quote')} />
+            <Button label={t('calculator.makeQuote')} onPress={() => submit('quote')} />
           </ButtonRow>
         </>
       }
@@ -76,15 +76,21 @@ function Calculator(start: CalculatorStart): ReactElement {
             optional
           />
           <PartField part="inverter" />
+        </Stack>
+        <Stack gap="lg" grow={isDesktop}>
+          {isDesktop && <SavingsCard result={result} />}
           <CostItems />
           <FormSection title={t('calculator.finer')} summary={t('calculator.finerSummary')} fields={finerAssumptions}>
             <FinerAssumptionFields />
           </FormSection>
         </Stack>
-        <Stack grow={isDesktop}>
-          <Results result={result} />
-        </Stack>
       </Columns>
+      {!isDesktop && (
+        <Section title={t('calculator.results.title')}>
+          <ResultTiles result={result} />
+          <SavingsCard result={result} />
+        </Section>
+      )}
       {jobQuestion && <JobPicker {...jobQuestion} />}
     </FormScreen>
   );

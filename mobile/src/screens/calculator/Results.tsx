@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Disc } from '../../components/Disc';
 import { Row, Stack } from '../../components/Layout';
-import { Section } from '../../components/Section';
 import { Stat } from '../../components/Stat';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { kwhText, kwpText, paybackText } from '../../i18n/solar';
 import { space, type Tone } from '../../theme/tokens';
+import { useIsDesktop } from '../../theme/useTheme';
 import type { LiveResult } from './calculatorForm';
 import { SavingsChart } from './SavingsChart';
 
@@ -63,42 +63,49 @@ export function ResultStrip({ result }: { result: LiveResult }): ReactElement {
   );
 }
 
-export function Results({ result }: { result: LiveResult }): ReactElement {
-  const { t } = useTranslation();
+/** All results as tiles: in pairs, or on one line where there is room. */
+export function ResultTiles({ result }: { result: LiveResult }): ReactElement {
   const figure = useFigure(result);
+  const rows = useIsDesktop() ? [pairs.flat()] : pairs;
+  return (
+    <Stack gap="sm">
+      {rows.map((names) => (
+        <Row key={names[0]} align="stretch" wrap>
+          {names.map((name) => (
+            <Stack key={name} style={[styles.tile, names.length === 2 && styles.half]}>
+              <Stat {...figure(name)} />
+            </Stack>
+          ))}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+export function SavingsCard({ result }: { result: LiveResult }): ReactElement {
+  const { t } = useTranslation();
   // The figures answer each key at once, and the chart follows when there is time.
   const { forecast, totalCost } = useDeferredValue(result);
   return (
-    <Section title={t('calculator.results.title')}>
-      <Stack gap="sm">
-        {pairs.map((pair) => (
-          <Row key={pair[0]} align="stretch">
-            {pair.map((name) => (
-              <Stack key={name} grow>
-                <Stat {...figure(name)} />
-              </Stack>
-            ))}
-          </Row>
-        ))}
-        <Card>
-          <Text variant="strong">{t('calculator.chart.title')}</Text>
-          {forecast && totalCost ? (
-            <SavingsChart forecast={forecast} cost={totalCost} />
-          ) : (
-            <Row gap="md">
-              <Disc icon={ChartColumnIncreasing} />
-              <Text variant="small" tone="muted" grow>
-                {t('calculator.chart.waiting')}
-              </Text>
-            </Row>
-          )}
-        </Card>
-      </Stack>
-    </Section>
+    <Card>
+      <Text variant="strong">{t('calculator.chart.title')}</Text>
+      {forecast && totalCost ? (
+        <SavingsChart forecast={forecast} cost={totalCost} />
+      ) : (
+        <Row gap="md">
+          <Disc icon={ChartColumnIncreasing} />
+          <Text variant="small" tone="muted" grow>
+            {t('calculator.chart.waiting')}
+          </Text>
+        </Row>
+      )}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: space.sm, padding: space.sm },
+  tile: { flexGrow: 1, maxWidth: '100%' },
+  half: { minWidth: '48%' },
   brief: { flexGrow: 1, flexShrink: 1 },
 });

@@ -29,9 +29,9 @@ export function QuoteAnswer({ quote, onRevise }: { quote: Quote; onRevise(): unk
 
   async function record(status: 'accepted' | 'rejected'): Promise<void> {
     const isConfirmed = await confirm({
-      title: t(`quotes.${status}.title`),
-      message: t(`quotes.${status}.message`),
-      confirmLabel: t(`quotes.${status}.confirm`),
+      title: t(`quotes.answer.${status}.title`),
+      message: t(`quotes.answer.${status}.message`),
+      confirmLabel: t(`quotes.answer.${status}.confirm`),
       isDestructive: status === 'rejected',
     });
     if (isConfirmed && (await save(editor.update('quote', quote, { status }))) && status === 'accepted')

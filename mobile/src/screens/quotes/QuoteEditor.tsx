@@ -45,7 +45,7 @@ export function QuoteEditor({ form, quote, isOvertaken, submit, job }: QuoteEdit
       title={quote?.number ?? t('quotes.add')}
       subtitle={quoteSubtitle(customer?.name, quoted.system, format)}
       actions={
-        dirty ? (
+        dirty || isOvertaken ? (
           <IconButton primary icon={Save} label={t('quotes.saveDraft')} onPress={() => submit('save')} />
         ) : (
           <Badge label={t('terms.quoteStatus.draft')} />

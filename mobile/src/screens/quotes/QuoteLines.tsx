@@ -5,6 +5,7 @@ import { quoteLinesOf } from '@sunrafter/shared/finance/costItems';
 import { useFormikContext } from 'formik';
 import Calculator from 'lucide-react-native/icons/calculator';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -12,7 +13,7 @@ import { CardList } from '../../components/Card';
 import { useFormField } from '../../components/form/useFormField';
 import { Notice } from '../../components/Notice';
 import { PickerSheet } from '../../components/PickerSheet';
-import { AddRow } from '../../components/Rows';
+import { AddRow, ListRow } from '../../components/Rows';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
@@ -57,6 +58,14 @@ export function QuoteLines(): ReactElement {
         {lines.map((line, index) => (
           <LineRow key={index} line={line} format={format} onPress={setEdited} />
         ))}
+        {!lines.length && (
+          <ListRow
+            icon={ReceiptText}
+            iconTone="muted"
+            title={t('quotes.line.none')}
+            subtitle={t('quotes.line.noneHint')}
+          />
+        )}
         {!lines.length && calculation && (
           <AddRow
             icon={Calculator}

@@ -13,7 +13,7 @@ import { useQuoteFormat } from './useQuoteFormat';
 export function QuoteRow({ quote, customerName }: { quote: Quote; customerName?: string }): ReactElement {
   const navigation = useNavigation();
   const format = useQuoteFormat(quote);
-  const day = format.nearDay(quote.statusChangedAt);
+  const day = format.nearDay(quote.statusChangedAt).replace(/ /g, '\u00a0');
   return (
     <ListRow
       title={customerName ?? quote.number}

@@ -90,7 +90,7 @@ export function SystemSection({ job, quoted, startsOpen }: Props): ReactElement 
           </>
         )}
       </FormSection>
-      {values.showSpecs && designed !== undefined && offered && designed !== offered ? (
+      {values.showSpecs && designed && offered && designed !== offered ? (
         <Notice
           tone="warning"
           message={t('quotes.system.mismatch', {
