@@ -12,7 +12,7 @@ export const dashboard = defineTexts({
     freeHint: 'Your visits, call-backs and due tasks show here.',
     empty: {
       title: 'No data yet',
-      message: 'Add your first customer or request, and this screen shows how the business is doing.',
+      message: 'Add your first customer or request to see your business at a glance.',
       notSynced: 'Your company’s records load as soon as there is a connection. You can start work meanwhile.',
       addCustomer: 'Add customer',
       addRequest: 'Add request',

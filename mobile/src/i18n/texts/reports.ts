@@ -48,7 +48,7 @@ export const reports = defineTexts({
     },
     months: {
       title: 'Revenue and expense',
-      method: 'Ledger entries by month, in {{currency}}. The balance is revenue − expense.',
+      method: 'Ledger entries by month, in {{currency}}. The balance is revenue less expense.',
       none: 'No ledger entries in this range.',
       previous: 'Previous month',
       next: 'Next month',
@@ -124,7 +124,7 @@ export const reports = defineTexts({
     },
     months: {
       title: 'Umsatz und Ausgaben',
-      method: 'Buchungen je Monat, in {{currency}}. Der Saldo ist Umsatz − Ausgaben.',
+      method: 'Buchungen je Monat, in {{currency}}. Der Saldo ist Umsatz minus Ausgaben.',
       none: 'Keine Buchungen in diesem Zeitraum.',
       previous: 'Voriger Monat',
       next: 'Nächster Monat',

@@ -6,6 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ListRow } from '../../components/Rows';
 import { Section } from '../../components/Section';
 import { ShortList } from '../../components/ShortList';
@@ -15,6 +16,7 @@ import { useToday } from '../../hooks/useNow';
 import { useRecord, useTable } from '../../hooks/useRecords';
 import { useStatusNames } from '../../hooks/useStatusNames';
 import { useActor } from '../../hooks/useStore';
+import { space } from '../../theme/tokens';
 import { TaskRow } from '../tasks/TaskRow';
 
 function NextAction({
@@ -52,7 +54,7 @@ export function TodayCard(): ReactElement {
   const tasks = useTable('task');
   const agenda = useMemo(() => agendaOf(id, today, requests.all(), tasks.all()), [id, today, requests, tasks]);
   const date = (
-    <Text variant="small" tone="muted">
+    <Text variant="small" tone="muted" style={styles.date}>
       {format.longDay(today)}
     </Text>
   );
@@ -75,3 +77,5 @@ export function TodayCard(): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ date: { marginRight: space.lg } });

@@ -2,7 +2,7 @@ import type { MarginRow } from '@sunrafter/shared/finance/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { G, Rect, Text as SvgText } from 'react-native-svg';
+import { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { BarChart, Grid } from 'react-native-svg-charts';
 import { useFormat } from '../../hooks/useFormat';
 import { space, typeScale } from '../../theme/tokens';
@@ -14,9 +14,10 @@ const HEIGHT = 200;
 const INSET = { top: space.md, bottom: space.xl };
 const MONTH_LABEL_WIDTH = 64;
 const LETTER_WIDTH = 7;
+const MAX_BAR_WIDTH = 48;
 
-/** The library hands these on to each bar, and a browser complains of them as unknown attributes unless they are null. */
-const unanimated: object = { animate: null, animationDuration: null, svg: { renderPlaceholder: null } };
+/** The share of a month's width that is left free. With half of it at each end, all months are equally wide. */
+const GAP = 0.3;
 
 interface Props {
   months: readonly MarginRow[];
@@ -27,7 +28,9 @@ interface Props {
 
 /** What the chart gives each of its children. */
 interface Scales {
+  x(index: number): number;
   y(amount: number): number;
+  bandwidth: number;
   ticks: number[];
   width: number;
 }
@@ -74,31 +77,51 @@ function Axes({
   );
 }
 
+/**
+ * The chart's own bars are square, and pass its animation props on to a browser's DOM, which logs them as errors.
+ * So its data is only the months' names, for which it draws none, and these are drawn on its scales.
+ */
+function Bars({ months, ...given }: Props & Partial<Scales>): ReactElement {
+  const series = useSeries();
+  const { x, y, bandwidth } = given as Scales;
+  const width = Math.min(bandwidth / series.length, MAX_BAR_WIDTH);
+
+  function outline(index: number, place: number, amount: number): string {
+    const start = x(index) + bandwidth / 2 + width * (place - series.length / 2);
+    const corner = Math.min(space.xs, width / 3, y(0) - y(amount));
+    const top = `q0 ${-corner} ${corner} ${-corner}h${width - 2 * corner}q${corner} 0 ${corner} ${corner}`;
+    return `M${start} ${y(0)}V${y(amount) + corner}${top}V${y(0)}Z`;
+  }
+
+  return (
+    <G>
+      {series.map(({ field, color }, place) =>
+        months.map((month, index) => <Path key={month.id} d={outline(index, place, month[field])} fill={color} />),
+      )}
+    </G>
+  );
+}
+
 /** Revenue and expense side by side for each month. */
 export function MonthChart({ months, selected, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const data = useSeries().map(({ field, color }) => ({
-    data: months.map((month) => month[field]),
-    svg: { fill: color },
-  }));
   const left = t('reports.thousands', { value: 999 }).length * LETTER_WIDTH + space.sm;
-  // Half a gap at each end makes all months equally wide. With few months the gap grows, so bars stay bars.
-  const gap = months.length < 4 ? 0.55 : 0.3;
   return (
     <View accessible role="img" aria-label={t('reports.months.title')}>
       <BarChart
-        {...unanimated}
-        data={data}
-        gridMin={0}
+        data={months.map(({ id }) => id)}
+        yMin={0}
+        yMax={Math.max(...months.flatMap(({ income, expenses }) => [income, expenses]))}
         numberOfTicks={4}
-        spacingInner={gap}
-        spacingOuter={gap / 2}
+        spacingInner={GAP}
+        spacingOuter={GAP / 2}
         contentInset={{ ...INSET, left }}
         style={styles.chart}
       >
         <Axes belowChart months={months} selected={selected} left={left} />
         <Grid belowChart direction="HORIZONTAL" svg={{ x1: left, stroke: theme.hairline }} />
+        <Bars months={months} />
       </BarChart>
       {onSelect && (
         <View aria-hidden style={[styles.slots, { left }]}>

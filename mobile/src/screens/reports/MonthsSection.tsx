@@ -31,7 +31,6 @@ function MonthsCard({ months }: Props): ReactElement {
       <MonthChart months={months} selected={months.length > 1 ? index : undefined} onSelect={pick} />
       <Divider />
       <Stack gap="sm" aria-live="polite">
-        {' '}
         <Row>
           <IconButton
             icon={ChevronLeft}

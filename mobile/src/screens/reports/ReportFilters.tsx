@@ -25,7 +25,7 @@ export function RangeInputs({ range, onChange }: { range: DayRange; onChange(ran
         <View key={end} style={styles.end}>
           <DayInput
             label={t(`reports.range.${end}`)}
-            value={range[end] || null}
+            value={Number.isNaN(Date.parse(range[end])) ? null : range[end]}
             error={fault && end === faultyEnd ? t(`reports.range.${fault}`, { years: MAX_RANGE_YEARS }) : undefined}
             onChange={(day) => onChange({ ...range, [end]: day ?? '' })}
           />

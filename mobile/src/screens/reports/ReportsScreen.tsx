@@ -2,7 +2,7 @@ import type { Report } from '@sunrafter/shared/finance/report';
 import FileDown from 'lucide-react-native/icons/file-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Chip, ChipBar } from '../../components/Chips';
@@ -68,6 +68,8 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>): Re
   const isDesktop = useIsDesktop();
   const exportReport = useExportReport();
   const { period, filter, scopes, report } = useReport(route.params);
+  // The screen and its chips answer a tap first, and the sections follow.
+  const shown = useDeferredValue(report ?? null, null);
   const [isFiltering, setFiltering] = useState(false);
   const { from, to } = filter;
   const exportButton = (
@@ -123,7 +125,7 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>): Re
           ))}
         </Row>
       )}
-      {isFirstSync ? <Loading /> : report && <Sections report={report} />}
+      {isFirstSync ? <Loading /> : shown && <Sections report={shown} />}
       {isFiltering && (
         <FilterSheet filter={filter} onChange={navigation.setParams} onClose={() => setFiltering(false)} />
       )}
