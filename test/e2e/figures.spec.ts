@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { signInAtServerTime } from './deviceState';
-import { exportedReport } from './exportedReport';
+import { goOffline, pdfFrom } from './quotePdf';
 import { button, expect, tab, test, text } from './fixtures';
 import { addSmallCompany } from './smallCompany';
 
@@ -53,8 +53,7 @@ test('every count on the dashboard opens exactly its records', async ({ server, 
 
 test('the report and its PDF, made offline, show the same sums', async ({ server, team, open }) => {
   const page = await signInAtServerTime(await open(null, 'reports'), server, team.admin);
-  await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
-  await page.context().setOffline(true);
+  await goOffline(page);
 
   // Revenue is 1000 + 2500.25 + 8000.10 = 11500.35. One of five requests was won.
   await expectFigures(page, [
@@ -90,7 +89,7 @@ test('the report and its PDF, made offline, show the same sums', async ({ server
     ...[0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 2151],
   ]);
 
-  const pdf = await exportedReport(page);
+  const { text: pdf } = await pdfFrom(page, 'Export PDF');
   for (const line of [
     'Dreisam Solar',
     '1 April 2026 – 31 March 2027',
@@ -137,7 +136,7 @@ test('a range and filters narrow the report, and outlast a reload', async ({ ser
   await page.reload();
   await expectFigures(page, ['Revenue: €8,000', 'Conversion: 100%', 'Tasks done: 1']);
 
-  const pdf = await exportedReport(page);
+  const { text: pdf } = await pdfFrom(page, 'Export PDF');
   expect(pdf).toContain('1 January 2027 – 15 March 2027 · Customer: Anke Röder · Staff member: Deniz Kaya');
   expect(pdf).not.toContain('Carport');
 });

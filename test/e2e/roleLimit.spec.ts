@@ -1,6 +1,6 @@
 import { fileForm } from '../support/api';
 import { signInAtServerTime, storedText } from './deviceState';
-import { exportedReport } from './exportedReport';
+import { pdfFrom } from './quotePdf';
 import { button, expect, tab, test, text } from './fixtures';
 import { addSmallCompany } from './smallCompany';
 
@@ -40,7 +40,7 @@ test('check 10: Project staff get no finance and no Admin panel, on screen, on t
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Request conversion', 'Tasks completed']);
   const money = /€|Revenue|Expense|Margin/;
   await expect(page.locator('#root')).not.toContainText(money);
-  const pdf = await exportedReport(page);
+  const { text: pdf } = await pdfFrom(page, 'Export PDF');
   expect(pdf).toContain('All sources 5 1 20%');
   expect(pdf).not.toMatch(money);
 
