@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@sunrafter/shared/dates';
 import { describe, expect, test } from 'vitest';
 import type { Api } from '../support/api';
-import { addProject, addRequest, serverForFile } from './helpers';
+import { addProject, addRequest, change, push, serverForFile } from './helpers';
 
 const server = await serverForFile({ onDisk: true });
 
@@ -83,4 +83,35 @@ test('a member hears once of a request or task that someone else assigns them', 
     { refType: 'request', refId: request.id, text: 'Mara Vogt assigned you the request from Hannelore Röder.' },
     { refType: 'task', refId: task.id, text: 'Mara Vogt assigned you “Survey” in Hannelore Röder.' },
   ]);
+});
+
+describe('deleting a task', () => {
+  async function assignTask() {
+    const { admin, installer } = server.addTeam();
+    const { id: projectId } = await addProject(admin);
+    const task = await admin.post('/tasks', { projectId, title: 'Survey', assigneeId: installer.member.id });
+    const [notification] = await installer.list('/notifications');
+    return { admin, installer, task, notification };
+  }
+
+  test('deletes only the notifications that refer to it', async () => {
+    const { admin, installer, task } = await assignTask();
+    const request = await addRequest(admin, { assigneeId: installer.member.id });
+    await admin.delete(`/tasks/${task.id}`);
+    expect(await installer.list('/notifications')).toMatchObject([{ refId: request.id }]);
+  });
+
+  test('through its project syncs a tombstone for its notification', async () => {
+    const { admin, installer, task, notification } = await assignTask();
+    const { cursor } = await installer.get('/sync');
+    await admin.delete(`/projects/${task.projectId}`);
+    expect((await installer.get(`/sync?cursor=${cursor}`)).deleted).toContainEqual(['notification', notification.id]);
+  });
+
+  test('supersedes a queued change that marks its notification as read', async () => {
+    const { admin, installer, task, notification } = await assignTask();
+    await admin.delete(`/tasks/${task.id}`);
+    const markRead = change('notification', 'update', notification.id, { read: true });
+    expect(await push(installer, markRead)).toEqual(['superseded']);
+  });
 });

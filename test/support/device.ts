@@ -123,7 +123,7 @@ export class TestDevice {
   /** Sends changes, then files, and pulls. */
   async sync() {
     await this.account.engine?.syncNow();
-    for (let left = Infinity; this.waiting.some(isUpload) && this.waiting.length < left; ) {
+    for (let left = Infinity; this.waiting.some(isUpload) && this.waiting.length < left;) {
       left = this.waiting.length;
       await this.account.engine?.upload().catch(() => undefined);
       await this.account.engine?.syncNow();

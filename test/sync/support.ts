@@ -14,9 +14,9 @@ export const recordsOn = (device: TestDevice) =>
 /** All that the member may see, by way of REST and so without the sync code. */
 export async function recordsFor(api: Api, role = api.member.role) {
   const lists = entityNames.map(async (entity) => {
-    const { path, derived = {} } = entities[entity];
+    const { path, derived = [] } = entities[entity];
     const records = can({ ...api.member, role }, 'read', entity) ? await api.list(`/${path}`) : [];
-    for (const record of records) for (const field of Object.keys(derived)) delete record[field];
+    for (const record of records) for (const field of derived) delete record[field];
     return [entity, byId(records)];
   });
   return Object.fromEntries(await Promise.all(lists));

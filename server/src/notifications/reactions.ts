@@ -7,25 +7,35 @@ import { adminIds, notify } from './notify';
 
 type Assignable = { assigneeId: string | null };
 
-/** Who was just handed this by someone else. */
-function newAssignee(record: Assignable | null, before: Assignable | undefined, actor: Actor): string | undefined {
-  const assigneeId = record?.assigneeId;
+/** Returns `assigneeId` if this change set it to a member other than `actor`. */
+function getNewAssigneeId(
+  { assigneeId }: Assignable,
+  before: Assignable | undefined,
+  actor: Actor,
+): string | undefined {
   return assigneeId && assigneeId !== before?.assigneeId && assigneeId !== actor.id ? assigneeId : undefined;
 }
 
 const nameOf = (tx: Transaction, entity: 'member' | 'customer' | 'project', id: string): string =>
   tx.get(entity, id)?.name ?? '';
 
+/** A notification whose `refId` was deleted has a dead link, and its text would retain the customer's name. */
+function deleteNotifications(tx: Transaction, refId: string): void {
+  for (const { id } of tx.where('notification', 'refId', refId)) tx.deleteRecord('notification', id);
+}
+
 export const notificationReactions = (db: Database): Reactions => ({
   request(request, before, tx, actor) {
-    const assigneeId = newAssignee(request, before, actor);
-    if (!request || !assigneeId) return;
+    if (!request) return deleteNotifications(tx, before!.id);
+    const assigneeId = getNewAssigneeId(request, before, actor);
+    if (!assigneeId) return;
     const params = { by: nameOf(tx, 'member', actor.id), customer: nameOf(tx, 'customer', request.customerId) };
     notify(tx, [assigneeId], { kind: 'request_assigned', refType: 'request', refId: request.id, params });
   },
   task(task, before, tx, actor) {
-    const assigneeId = newAssignee(task, before, actor);
-    if (!task || !assigneeId) return;
+    if (!task) return deleteNotifications(tx, before!.id);
+    const assigneeId = getNewAssigneeId(task, before, actor);
+    if (!assigneeId) return;
     const params = {
       by: nameOf(tx, 'member', actor.id),
       task: task.title,

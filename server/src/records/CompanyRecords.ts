@@ -1,4 +1,4 @@
-import type { EntityName, RecordOf } from '@sunrafter/shared/entities';
+import { entities, type EntityName, type RecordOf } from '@sunrafter/shared/entities';
 import { can } from '@sunrafter/shared/entities/access';
 import type { AnyRecord, Reader } from '@sunrafter/shared/entities/entity';
 import { ensure, memoize } from '@sunrafter/shared/memoize';
@@ -29,11 +29,20 @@ export class CompanyRecords implements Reader, History {
     return id ? (this.load(entity, id)?.[0] as RecordOf<E> | undefined) : undefined;
   }
 
-  where<E extends EntityName>(entity: E, field: keyof RecordOf<E> & string, value: string): RecordOf<E>[] {
+  where<E extends EntityName>(
+    entity: E,
+    field: keyof RecordOf<E> & string,
+    value: string,
+    mentionedId?: string,
+  ): RecordOf<E>[] {
     const { name, asJson } = tables[entity];
     // `likely` steers SQLite to the index on the field, which is far narrower than the company's.
-    const sql = `SELECT json_group_array(${asJson}) FROM ${name} WHERE ${columnName(field)} = ? AND likely(company_id = ?)`;
-    return JSON.parse(this.db.value<string>(sql, value, this.companyId)!) as RecordOf<E>[];
+    let sql = `SELECT json_group_array(${asJson}) FROM ${name} WHERE ${columnName(field)} = @value AND likely(company_id = @companyId)`;
+    if (mentionedId) {
+      const mentionColumns = Object.keys(entities[entity].mentions!).map(columnName);
+      sql += ` AND instr(concat(${mentionColumns.join(', ')}), @mentionedId)`;
+    }
+    return JSON.parse(this.db.value<string>(sql, { value, mentionedId, companyId: this.companyId })!) as RecordOf<E>[];
   }
 
   /** The record, or the refusal that this member gets for asking. */

@@ -102,6 +102,11 @@ export class Transaction extends CompanyRecords {
     return this.applyAsServer({ entity, recordId, op: 'update', payload }) as RecordOf<E>;
   }
 
+  /** Deletes an unreferenced record from within a reaction, under the `seq` of the change being applied. */
+  deleteRecord(entity: EntityName, id: string): void {
+    this.store({ entity, id, before: undefined, record: null, stamps: {} }, this.seq);
+  }
+
   private applyAsServer(intent: Intent): unknown {
     this.apply(intent, { actor: { id: this.companyId, companyId: this.companyId, role: 'admin' }, trusted: true });
     return this.get(intent.entity, intent.recordId);

@@ -44,8 +44,10 @@ function apply(tx: Transaction, actor: Actor, change: Envelope, seenSeq: number 
     const status = tx.apply({ entity, recordId, op, payload }, { actor, at: Date.parse(updatedAt), seenSeq, device });
     return { status, seq: tx.seq };
   } catch (error) {
-    if (error instanceof Refusal) return { status: 'refused', error: error.toProblem() };
-    throw error;
+    if (!(error instanceof Refusal)) throw error;
+    // Marking a deleted notification as read loses no user input, so it is not reported as refused.
+    if (entity === 'notification' && error.status === 404) return { status: 'superseded', seq: tx.seq };
+    return { status: 'refused', error: error.toProblem() };
   }
 }
 

@@ -20,7 +20,13 @@ export type AnyRecord = BaseRecord & Record<string, unknown>;
 /** Read access to records: SQLite on the server, the local store on a device. */
 export interface Reader {
   get<E extends EntityName>(entity: E, id: string | null | undefined): RecordOf<E> | undefined;
-  where<E extends EntityName>(entity: E, field: keyof RecordOf<E> & string, value: string): readonly RecordOf<E>[];
+  /** `mentionedId` is an optional prefilter: a reader may omit records whose `mentions` fields lack that id. */
+  where<E extends EntityName>(
+    entity: E,
+    field: keyof RecordOf<E> & string,
+    value: string,
+    mentionedId?: string,
+  ): readonly RecordOf<E>[];
 }
 
 export interface RuleContext {
@@ -66,7 +72,7 @@ export interface Entity<R extends BaseRecord = AnyRecord> {
   /** Fields that keep the value they were created with. */
   fixed?: Field<R>[];
   /** Values that are never stored, and that REST replies add. */
-  derived?: Record<string, (record: R, records: Reader) => number>;
+  derived?: string[];
   references?: Partial<Record<Field<R>, Reference>>;
   /** Ids inside lists and objects. They must be the company's own, and may outlive their record. */
   mentions?: Partial<Record<Field<R>, { to: EntityName; ids(record: R): (string | null | undefined)[] }>>;

@@ -24,7 +24,8 @@ export const fileRecordSchema = object({
 
 export type FileRecord = Stored<typeof fileRecordSchema>;
 
-export const isLogo = (file: FileRecord): boolean => !(file.projectId ?? file.requestId ?? file.customerId ?? file.quoteId);
+export const isLogo = (file: FileRecord): boolean =>
+  !(file.projectId ?? file.requestId ?? file.customerId ?? file.quoteId);
 
 export const fileRecord: Entity<FileRecord> = {
   path: 'files',

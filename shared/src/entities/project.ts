@@ -6,7 +6,6 @@ import { handOverToProject, projectIdFor } from './conversion';
 import type { Entity, Stored } from './entity';
 import { quoteLineSchema } from './quote';
 import { MAX_QUOTE_LINES } from './quoteSnapshot';
-import { progressOf } from './task';
 
 export const activeStages = ['planning', 'design', 'permits', 'installation', 'commissioning'] as const;
 export const projectStages = [...activeStages, 'done', 'cancelled'] as const;
@@ -40,7 +39,7 @@ export const project: Entity<Project> = {
   access: { read: everyone, create: everyone, update: everyone, delete: admins },
   computed: ['parts'],
   fixed: ['requestId'],
-  derived: { progress: ({ id }, records) => progressOf(records.where('task', 'projectId', id)) },
+  derived: ['progress'],
   references: {
     requestId: { to: 'request', onDelete: 'request_has_project' },
     customerId: { to: 'customer', onDelete: 'customer_has_projects' },

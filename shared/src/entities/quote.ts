@@ -123,7 +123,7 @@ export const quote: Entity<Quote> = {
   access: { read: financeRoles, create: financeRoles, update: financeRoles, delete: financeRoles },
   computed: ['statusChangedAt'],
   fixed: ['number'],
-  derived: { total: (record) => quoteTotals(record).total },
+  derived: ['total'],
   references: {
     ...jobReferences,
     calcResultId: { to: 'calcResult', onDelete: 'unlink' },

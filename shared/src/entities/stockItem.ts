@@ -2,7 +2,7 @@ import { Refusal } from '../problems';
 import { admins, everyone } from '../roles';
 import { choice, decimal, flag, limits, line, object, positive, price } from '../validation/fields';
 import type { Entity, Stored } from './entity';
-import { MAX_QUANTITY, quantityOf } from './stockMove';
+import { MAX_QUANTITY } from './stockMove';
 
 export const itemKinds = ['panel', 'inverter', 'battery', 'mounting', 'cable', 'other'] as const;
 
@@ -43,13 +43,13 @@ export const stockItem: Entity<StockItem> = {
   schema: stockItemSchema,
   access: { read: everyone, create: admins, update: admins, delete: admins },
   financeFields: ['unitCost', 'unitPrice'],
-  derived: { qty: ({ id }, records) => quantityOf(records.where('stockMove', 'itemId', id)) },
+  derived: ['qty'],
   deleteRules({ id, companyId }, { records }) {
     const isQuoted = records
-      .where('quote', 'companyId', companyId)
+      .where('quote', 'companyId', companyId, id)
       .some(({ lines }) => lines.some(({ itemId }) => itemId === id));
     const isCalculated = records
-      .where('calcResult', 'companyId', companyId)
+      .where('calcResult', 'companyId', companyId, id)
       .some(({ inputs }) => inputs.panelId === id || inputs.inverterId === id);
     if (isQuoted || isCalculated) throw new Refusal('item_in_use');
   },

@@ -18,8 +18,13 @@ export class Overlay implements Reader {
     return written === undefined ? this.base.get(entity, id) : ((written ?? undefined) as RecordOf<E> | undefined);
   }
 
-  where<E extends EntityName>(entity: E, field: keyof RecordOf<E> & string, value: string): readonly RecordOf<E>[] {
-    const found = this.base.where(entity, field, value);
+  where<E extends EntityName>(
+    entity: E,
+    field: keyof RecordOf<E> & string,
+    value: string,
+    mentionedId?: string,
+  ): readonly RecordOf<E>[] {
+    const found = this.base.where(entity, field, value, mentionedId);
     const written = this.writes.get(entity);
     if (!written) return found;
     const matching = [...written.values()].filter((record) => record?.[field] === value) as unknown as RecordOf<E>[];

@@ -124,7 +124,9 @@ export function mergePatch(
     const next = applyPatch(entity, merged.record, mine);
     const differs = !isEqual(current, read(next));
 
-    const rivalKeys = stampKeys.filter((other) => other === key || (other[key.length] === '/' && other.startsWith(key)));
+    const rivalKeys = stampKeys.filter(
+      (other) => other === key || (other[key.length] === '/' && other.startsWith(key)),
+    );
     const isAsCreated = !rivalKeys.length && !key.includes('/') && record[field] !== null;
     const rivals = (isAsCreated ? [CREATED] : rivalKeys).flatMap((other) => stamps[other] ?? []);
     const isGone = needs !== undefined && !findItem(merged.record[field] as Item[], needs);

@@ -51,13 +51,13 @@ function readItemOps(schema: Schema, field: string, { add, edit, remove, ...rest
  * erase what an update left out. Read-only fields are dropped, so a fetched record can be sent back.
  */
 export function readPayload(entity: Entity, payload: Fields, trusted: boolean): Fields {
-  const { schema, computed = [], derived = {}, itemLists = [] } = entity;
+  const { schema, computed = [], derived = [], itemLists = [] } = entity;
   const named = Object.keys(payload);
   if (named.length > MAX_FIELDS) throw invalid('payload', 'tooMany', MAX_FIELDS);
   const isWritable = (field: string): boolean =>
     payload[field] !== undefined &&
     !BASE_FIELDS.includes(field) &&
-    !Object.hasOwn(derived, field) &&
+    !derived.includes(field) &&
     (trusted || !computed.includes(field));
 
   return readFields(named.filter(isWritable), (field) => {
