@@ -149,6 +149,24 @@ test('dragging a corner checks the panels again, and misfits are never saved', a
   await expect.poll(() => team.admin.list('/roof-designs')).toEqual([]);
 });
 
+test('a pinch zooms in around its focal point', async ({ team, open }) => {
+  const page = await open(team.sales, await addGable(team.admin, []), { hasTouch: true });
+  const [focalX, focalY] = await onPlan(page, 4.5, 2);
+  const measureEdgeDistance = async () => (await onPlan(page, 9, 2))[0] - focalX;
+  const initialDistance = await measureEdgeDistance();
+
+  const cdpSession = await page.context().newCDPSession(page);
+  for (let offset = 30; offset <= 110; offset += 4) {
+    const touchPoints = [focalX - offset, focalX + offset].map((x, id) => ({ id, x, y: focalY }));
+    await cdpSession.send('Input.dispatchTouchEvent', { type: offset > 30 ? 'touchMove' : 'touchStart', touchPoints });
+  }
+  await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(measureEdgeDistance).toBeGreaterThan(1.5 * initialDistance);
+  const [zoomedX, zoomedY] = await onPlan(page, 4.5, 2);
+  expect(Math.hypot(zoomedX - focalX, zoomedY - focalY)).toBeLessThan(15);
+});
+
 test('without location or WebGL, a saved address and the figures still serve', async ({ team, open }) => {
   const { requestId } = await addJob(team.admin);
   await team.admin.post('/customers', { name: 'Ana', address: '1 Flinders Lane', lat: -37.814, lng: 144.96332 });

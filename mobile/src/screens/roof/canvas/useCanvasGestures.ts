@@ -1,4 +1,4 @@
-import { minus, type Point } from '@sunrafter/shared/solar/polygon';
+import { boundsOf, centreOf, minus, type Point } from '@sunrafter/shared/solar/polygon';
 import { useRef, type SyntheticEvent, type WheelEvent } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { size } from '../../../theme/tokens';
@@ -23,7 +23,9 @@ export interface CanvasTools {
 }
 
 /** A browser follows a tap with a click, which would land on whatever sheet the tap has just opened. */
-const onTouchEnd = (event: SyntheticEvent): void => event.preventDefault();
+function onTouchEnd(event: SyntheticEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
 
 export function useCanvasGestures(
   view: Viewport,
@@ -31,6 +33,7 @@ export function useCanvasGestures(
   { onTap, onGrab }: CanvasTools,
 ): { gesture: ComposedGesture; listeners: object } {
   const touch = useRef<{ start: Point; drag?: Drag }>({ start: view.centre });
+  const focalPoint = useRef<Point>(undefined);
   const reachM = size.touch / 2 / view.pixelsPerM;
   const travelled = (finger: Point): Point => minus(fromScreen(view, finger), touch.current.start);
 
@@ -58,11 +61,13 @@ export function useCanvasGestures(
     })
     .onFinalize((finger, isLifted) => release(isLifted ? travelled(finger) : undefined));
 
+  // `focalX` and `focalY` are relative to the canvas on phones and to the window in browsers, so use `allTouches`.
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      moveCamera((current) => zoomed(current, scaleChange, { x: focalX, y: focalY })),
-    );
+    .onTouchesMove(({ allTouches }) => {
+      focalPoint.current = centreOf(boundsOf(allTouches));
+    })
+    .onChange(({ scaleChange }) => moveCamera((current) => zoomed(current, scaleChange, focalPoint.current)));
 
   function onWheel({ deltaY, clientX, clientY, currentTarget }: WheelEvent): void {
     const focus = minus({ x: clientX, y: clientY }, currentTarget.getBoundingClientRect());
