@@ -14,7 +14,6 @@ const COMPILED = [
   'react-redux',
   'immer',
   'uuid',
-  'axios',
 ];
 
 function project(platform) {
@@ -28,7 +27,7 @@ function project(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     transform: { ...preset.transform, '\\.[jt]sx?$': compile, '\\.mjs$': compile },
     transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
-    setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/mocks/nativeModules.tsx'],
   };
 }
 

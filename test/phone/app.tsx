@@ -1,37 +1,76 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { AppState, Linking } from 'react-native';
 import { logins, SAMPLE_PASSWORD } from '../../dev/sample/logins';
 import { createApp } from '../../mobile/src/createApp';
 import { phoneServices } from '../../mobile/src/platform/phone/phoneServices';
+import { network } from './mocks/networking';
+import { permissions } from './mocks/system';
 
-export const { url, tour } = JSON.parse(process.env.SAMPLE!);
+const { url, tour, salesToken } = JSON.parse(process.env.SAMPLE!);
 
-/** Jest's phone has no XMLHttpRequest, so calls go through Node's HTTP. */
-const http = require('../../node_modules/axios/dist/node/axios.cjs').getAdapter('http');
+/** The deep link path of each screen, by route name. */
+export const screenPaths = tour;
 
-export const signal = { isLost: false };
+export const services = phoneServices(url, 'test-maps-key');
+
+/** An API client authenticated as the sample company's Sales member. */
+export const salesApi = axios.create({ baseURL: url, headers: { Authorization: `Bearer ${salesToken}` } });
 
 /** Starts the app with the phone's adapters, on whatever AsyncStorage holds. */
 export function startApp() {
-  const adapter = (request) => (signal.isLost ? Promise.reject(new Error('No signal')) : http(request));
-  const App = createApp({ ...phoneServices(url, 'a maps key'), server: { url, adapter } });
-  return render(<App />);
+  const App = createApp(services);
+  render(<App />);
 }
 
-export const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
-export const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-export async function signIn() {
-  await type('Email', logins.admin.email);
-  await type('Password', SAMPLE_PASSWORD);
-  await press('Sign in');
-  await screen.findByText('Open requests');
+export async function typeText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
 }
 
 export function openLink(path: string) {
   const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
   return act(async () => listener({ url: `sunrafter://${path}` }));
+}
+
+export function moveAppToForeground() {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  return act(async () => calls.forEach(([, listener]) => listener('active')));
+}
+
+/** Starts the app before each test with the Admin signed in, and fails the test on any console error or warning. */
+export function setUpSignedInApp() {
+  let isSignedIn = false;
+  let consoleMessages: string[];
+  configure({ asyncUtilTimeout: 30_000 });
+
+  function recordConsoleMessage(...args: unknown[]) {
+    // The sync engine updates the store in the background, outside `act`.
+    if (!String(args[0]).includes('act(')) consoleMessages.push(args.join(' '));
+  }
+
+  beforeEach(async () => {
+    jest.clearAllMocks();
+    consoleMessages = [];
+    jest.spyOn(console, 'error').mockImplementation(recordConsoleMessage);
+    jest.spyOn(console, 'warn').mockImplementation(recordConsoleMessage);
+    for (const permission of Object.values(permissions)) permission.reset();
+    network.isOffline = false;
+
+    startApp();
+    if (!isSignedIn) {
+      await typeText('Email', logins.admin.email);
+      await typeText('Password', SAMPLE_PASSWORD);
+      await pressControl('Sign in');
+      isSignedIn = true;
+    }
+    await screen.findByText('Open requests');
+  });
+
+  afterEach(() => expect(consoleMessages).toEqual([]));
 }

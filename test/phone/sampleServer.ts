@@ -1,6 +1,9 @@
+import { logins, SAMPLE_PASSWORD } from '../../dev/sample/logins';
 import { startServer } from '../support/server';
 import { sampleTour } from '../support/tour';
 
 const server = await startServer();
 process.once('disconnect', () => void server.close());
-process.send!({ url: server.url, tour: await sampleTour(server) });
+const tour = await sampleTour(server);
+const { token } = await server.stranger.post('/auth/login', { email: logins.sales.email, password: SAMPLE_PASSWORD });
+process.send!({ url: server.url, tour, salesToken: token });

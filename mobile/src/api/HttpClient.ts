@@ -6,6 +6,9 @@ import type { ServerAddress } from '../services/device';
 
 const DEFAULT_STALL_MS = 20_000;
 
+/** Upload progress events stop once the OS has buffered the body, and a slow link takes minutes to flush the buffer. */
+const UPLOAD_TIMEOUT_MULTIPLIER = 6;
+
 /** A smaller correction of the clock is not worth storing. */
 const CLOCK_TOLERANCE_MS = 1000;
 
@@ -93,11 +96,13 @@ export class HttpClient implements Clock {
   }: Call): Promise<AxiosResponse<unknown>> {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
+    const multiplier = config.data instanceof FormData ? UPLOAD_TIMEOUT_MULTIPLIER : 1;
+    const timeoutMs = waitMs + (this.server.stallMs ?? DEFAULT_STALL_MS) * multiplier;
     let isOver = false;
     let deadline: ReturnType<typeof setTimeout> | undefined;
     const extendDeadline = (): void => {
       clearTimeout(deadline);
-      if (!isOver) deadline = setTimeout(abort, waitMs + (this.server.stallMs ?? DEFAULT_STALL_MS));
+      if (!isOver) deadline = setTimeout(abort, timeoutMs);
     };
     if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
@@ -110,7 +115,6 @@ export class HttpClient implements Clock {
         headers: {
           'Accept-Language': this.language,
           ...(token && { Authorization: `Bearer ${token}` }),
-          ...(config.data instanceof FormData && { 'Content-Type': 'multipart/form-data' }),
         },
         onDownloadProgress: extendDeadline,
         onUploadProgress({ progress = 0 }) {

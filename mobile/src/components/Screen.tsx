@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Column, ColumnWidth } from './Column';
 import { Header, type HeaderProps } from './Header';
+import { FormScrollView } from './FormScrollView';
 import { SyncBanner } from './SyncBanner';
 
 export interface ScreenProps extends HeaderProps {
@@ -22,13 +23,14 @@ export interface ScreenProps extends HeaderProps {
   children: ReactNode;
 }
 
-/** The page's ground, which ends where the keyboard begins. */
+/** The screen background. It shrinks for the keyboard, which is allowed to cover the bottom safe-area inset. */
 export function Page({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  const { bottom } = useSafeAreaInsets();
   return (
     <LinearGradient colors={theme.page} locations={[0, 0.7]} style={styles.page}>
-      <KeyboardAvoidingView behavior="padding" role="main" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} role="main" style={styles.fill}>
         {children}
       </KeyboardAvoidingView>
     </LinearGradient>
@@ -55,9 +57,9 @@ export function Screen({
         {pinned ? <Column style={styles.pinned}>{pinned}</Column> : null}
         <View style={[styles.fill, !footer && { paddingBottom: bottom }]}>
           {scrolls ? (
-            <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" tabIndex={0}>
+            <FormScrollView ref={scrollRef} tabIndex={0}>
               <Column style={[styles.content, Boolean(pinned) && styles.underPinned]}>{children}</Column>
-            </ScrollView>
+            </FormScrollView>
           ) : (
             children
           )}

@@ -1,14 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { brand, radius, space } from '../theme/tokens';
 import { themedStyles, useIsDesktop } from '../theme/useTheme';
 import { IconButton } from './Disc';
 import { Row, Stack } from './Layout';
+import { FormScrollView } from './FormScrollView';
 import { Text } from './Text';
+import { OverlayToasts } from './Toasts';
 
 interface OverlayProps {
   title: string;
@@ -16,24 +18,51 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Dims the app, and holds its child at the bottom or in the middle. */
-export function Overlay({ title, onClose, centered, children }: OverlayProps & { centered: boolean }): ReactElement {
+type PositionedOverlayProps = OverlayProps & { centered: boolean };
+
+function OverlayContent({ onClose, centered, children }: PositionedOverlayProps): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={centered ? 0 : -bottom} style={styles.scrim}>
+      <View
+        // View flattening would drop `onAccessibilityEscape` and the stacking context that the backdrop needs.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        // Focus events would otherwise bubble to the `FormScrollView` of the screen under the overlay.
+        onFocus={(event) => event.stopPropagation()}
+        style={[
+          styles.stage,
+          { paddingTop: top + space.xl },
+          centered && [styles.centered, { paddingBottom: bottom + space.xl }],
+        ]}
+      >
+        {children}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.behind]}
+        />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Dims the app, and holds its child at the bottom or in the middle. */
+export function Overlay(props: PositionedOverlayProps): ReactElement {
+  const { title, onClose } = props;
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
+  // Screens above the tab bar get a bottom inset of 0. The overlay covers the tab bar, so it measures its own insets.
   const content = (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <View
-        onAccessibilityEscape={onClose}
-        style={[styles.stage, { paddingTop: top + space.xl }, centered && styles.centered]}
-      >
-        {children}
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[StyleSheet.absoluteFill, styles.behind]} />
-      </View>
-    </KeyboardAvoidingView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <OverlayContent {...props} />
+      <OverlayToasts />
+    </SafeAreaProvider>
   );
   // iOS presents one native modal at a time, and a question may have to open over a sheet.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
@@ -50,37 +79,41 @@ export interface SheetProps extends OverlayProps {
   holdsList?: boolean;
 }
 
-/** A panel over the screen: at the bottom on a phone, in the middle on a desktop. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, holdsList, children }: SheetProps): ReactElement {
+function SheetContent({ title, onClose, footer, holdsList, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Overlay title={title} onClose={onClose} centered={isDesktop}>
-      <View
-        style={[
-          styles.sheet,
-          isDesktop && styles.floating,
-          holdsList && styles.tall,
-          { paddingBottom: bottom + space.sm },
-        ]}
-      >
-        <Row style={styles.inset}>
-          <Text variant="heading" role="heading" aria-level={2} grow>
-            {title}
-          </Text>
-          <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-        </Row>
-        {holdsList ? (
-          children
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.inset, styles.content]}>
-            {children}
-          </ScrollView>
-        )}
-        {footer ? <Stack style={styles.inset}>{footer}</Stack> : null}
-      </View>
+    <View
+      style={[
+        styles.sheet,
+        isDesktop && styles.floating,
+        holdsList && styles.tall,
+        { paddingBottom: bottom + space.sm },
+      ]}
+    >
+      <Row style={styles.inset}>
+        <Text variant="heading" role="heading" aria-level={2} grow>
+          {title}
+        </Text>
+        <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+      </Row>
+      {holdsList ? (
+        children
+      ) : (
+        <FormScrollView contentContainerStyle={[styles.inset, styles.content]}>{children}</FormScrollView>
+      )}
+      {footer ? <Stack style={styles.inset}>{footer}</Stack> : null}
+    </View>
+  );
+}
+
+/** A panel over the screen: at the bottom on a phone, in the middle on a desktop. It is open for as long as it is rendered. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay title={props.title} onClose={props.onClose} centered={useIsDesktop()}>
+      <SheetContent {...props} />
     </Overlay>
   );
 }

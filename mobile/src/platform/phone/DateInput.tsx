@@ -3,17 +3,20 @@ import { dayOf } from '@sunrafter/shared/dates';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { FieldButton } from '../../components/form/FieldButton';
 import { Sheet } from '../../components/Sheet';
 import type { DateInputProps } from '../../services/Services';
 import { useTheme } from '../../theme/useTheme';
 
+/** The iOS time picker takes its hour cycle from `locale`, and the app formats all times as 24-hour. */
+const TIME_LOCALE = 'en-GB';
+
 /** Android has a dialog of its own. On iOS the picker is a view, which goes into a sheet. */
 export function DateInput({ mode, value, text, label, onChange }: DateInputProps): ReactElement {
   const { t, i18n } = useTranslation();
-  const { scheme } = useTheme();
+  const { scheme, accent } = useTheme();
   const [picked, setPicked] = useState<Date>();
 
   function finish(date: Date): void {
@@ -23,6 +26,7 @@ export function DateInput({ mode, value, text, label, onChange }: DateInputProps
 
   function open(): void {
     const start = dayjs(value ? (mode === 'date' ? value : `${dayOf(new Date())}T${value}`) : undefined).toDate();
+    Keyboard.dismiss();
     if (Platform.OS === 'ios') setPicked(start);
     else
       DateTimePickerAndroid.open({ mode, value: start, is24Hour: true, onValueChange: (_event, date) => finish(date) });
@@ -40,8 +44,10 @@ export function DateInput({ mode, value, text, label, onChange }: DateInputProps
           <DateTimePicker
             mode={mode}
             value={picked}
-            display="spinner"
-            locale={i18n.language}
+            display={mode === 'date' ? 'inline' : 'spinner'}
+            locale={mode === 'date' ? i18n.language : TIME_LOCALE}
+            accentColor={accent}
+            style={styles.picker}
             themeVariant={scheme}
             onValueChange={(_event, date) => setPicked(date)}
           />
@@ -50,3 +56,5 @@ export function DateInput({ mode, value, text, label, onChange }: DateInputProps
     </>
   );
 }
+
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

@@ -1,25 +1,26 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../../services/device';
 
-/** Looked up on each use, and never stored: iOS moves the app's folder with every update. */
-function folder(): Directory {
+/** Resolved on each call and never persisted: iOS changes the app container's path with every update. */
+function getFileDirectory(): Directory {
   const directory = new Directory(Paths.document, 'files');
   directory.create({ idempotent: true });
   return directory;
 }
 
 function uriOf(key: string): string | undefined {
-  const file = new File(folder(), key);
+  const file = new File(getFileDirectory(), key);
   return file.exists ? file.uri : undefined;
 }
 
 export const fileStore: FileStore = {
   async put(key, source) {
-    // The file gets its name only once it is whole.
-    const partial = new File(folder(), `${key}_partial`);
+    // Write and then rename, so that `key` never names a partial file. The suffix separates concurrent downloads.
+    const partial = new File(getFileDirectory(), `${key}_${randomUUID()}`);
     if (typeof source === 'string') await new File(source).copy(partial, { overwrite: true });
     else partial.write(new Uint8Array(source));
-    await partial.move(new File(folder(), key), { overwrite: true });
+    await partial.move(new File(getFileDirectory(), key), { overwrite: true });
   },
   uriOf: async (key) => uriOf(key),
   async formPart(key, mime) {
@@ -28,8 +29,8 @@ export const fileStore: FileStore = {
     return uri ? ({ uri, name: key, type: mime } as unknown as Blob) : undefined;
   },
   keys: async () =>
-    folder()
+    getFileDirectory()
       .list()
       .map(({ name }) => name),
-  remove: async (key) => new File(folder(), key).delete(),
+  remove: async (key) => new File(getFileDirectory(), key).delete(),
 };

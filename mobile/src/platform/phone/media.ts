@@ -15,20 +15,27 @@ const photoOptions: ImagePicker.ImagePickerOptions = {
 /** The camera names a photo with a random id. */
 const dated = (photo: LocalFile): LocalFile => ({ ...photo, name: `${dayjs().format('YYYY-MM-DD HH.mm.ss')}.jpg` });
 
-/** Android turns a HEIC photo into a JPEG, but still reports the name and type that it had. */
-const asConverted = (photo: LocalFile): LocalFile =>
+/** Android transcodes HEIC to JPEG, but reports the original `fileName` and `mimeType`. */
+const correctJpegMetadata = (photo: LocalFile): LocalFile =>
   photo.uri.endsWith('.jpeg') ? { ...photo, mime: 'image/jpeg', name: photo.name.replace(/(\.\w+)?$/, '.jpg') } : photo;
+
+const deniedSinceLaunch = new Set<MediaSource>();
+
+async function requestPermission(source: MediaSource, request: () => Promise<{ granted: boolean }>): Promise<boolean> {
+  const { granted } = await request();
+  if (!granted) deniedSinceLaunch.add(source);
+  return granted;
+}
 
 const pickers: Record<MediaSource, (multiple: boolean) => Promise<LocalFile[]>> = {
   async camera() {
-    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    return granted ? pickedPhotos(await ImagePicker.launchCameraAsync(photoOptions)).map(dated) : [];
+    if (!(await requestPermission('camera', ImagePicker.requestCameraPermissionsAsync))) return [];
+    return pickedPhotos(await ImagePicker.launchCameraAsync(photoOptions)).map(dated);
   },
   async photos(allowsMultipleSelection) {
-    const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
-    if (!granted) return [];
+    if (!(await requestPermission('photos', ImagePicker.requestMediaLibraryPermissionsAsync))) return [];
     return pickedPhotos(await ImagePicker.launchImageLibraryAsync({ ...photoOptions, allowsMultipleSelection })).map(
-      asConverted,
+      correctJpegMetadata,
     );
   },
   documents: (multiple) => pickDocuments('*/*', multiple),
@@ -44,9 +51,11 @@ export const mediaServices: MediaServices = {
       camera: await ImagePicker.getCameraPermissionsAsync(),
       photos: await ImagePicker.getMediaLibraryPermissionsAsync(),
     };
-    return (['camera', 'photos'] as const).filter(
-      (source) => permissions[source].status === ImagePicker.PermissionStatus.DENIED,
-    );
+    // Android reports an expired one-time permission as denied with `canAskAgain`. That source stays available.
+    return (['camera', 'photos'] as const).filter((source) => {
+      const { granted, canAskAgain } = permissions[source];
+      return !granted && (!canAskAgain || deniedSinceLaunch.has(source));
+    });
   },
 
   async scaleImage(source, { longestSidePx, format, quality }) {

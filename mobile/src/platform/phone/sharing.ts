@@ -3,18 +3,22 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '../../services/Services';
 
+/** At 4 bytes per code point, this stays under the file systems' limit of 255 bytes. */
+const MAX_NAME_CODE_POINTS = 60;
+
+/** Replaces characters that are invalid in a path or `file:` URI, and truncates the start to keep the extension. */
+function sanitizeFileName(name: string): string {
+  const codePoints = Array.from(name.replace(/[/\\:*?"<>|#%^[\]]|^\.+/g, '_'));
+  return codePoints.slice(-MAX_NAME_CODE_POINTS).join('');
+}
+
 export const sharing: Sharing = {
-  /** The receiver sees the file's name on disk, so a copy is made under the name that people know. */
+  /** The receiving app shows the file name on disk, so `uri` is copied to a file called `name`. */
   async shareFile({ uri, name, mime }) {
-    const folder = new Directory(Paths.cache, 'shared');
-    if (folder.exists) folder.delete();
-    folder.create();
-    const copy = new File(
-      folder,
-      Array.from(name.replace(/[/\\:*?"<>|#%[\]]|^\.+/g, '_'))
-        .slice(-60)
-        .join(''),
-    );
+    const directory = new Directory(Paths.cache, 'shared');
+    if (directory.exists) directory.delete();
+    directory.create();
+    const copy = new File(directory, sanitizeFileName(name));
     await new File(uri).copy(copy);
     await shareAsync(copy.uri, { mimeType: mime, dialogTitle: name });
   },

@@ -2,10 +2,11 @@ import type { Position } from '@sunrafter/shared/solar/ground';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Column } from '../../../components/Column';
+import { FormScrollView } from '../../../components/FormScrollView';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../hooks/useServices';
@@ -37,7 +38,7 @@ export function SiteStep({ draft, onChange }: StepProps): ReactElement {
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <FormScrollView>
       <Column style={styles.content}>
         <Text variant="subheading" role="heading" aria-level={2}>
           {t('roof.site.title')}
@@ -53,7 +54,7 @@ export function SiteStep({ draft, onChange }: StepProps): ReactElement {
         )}
         <Notice message={t(maps ? 'roof.site.mapHint' : 'roof.site.noMap')} />
       </Column>
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
