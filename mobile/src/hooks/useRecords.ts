@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { EntityName, RecordOf } from '@sunrafter/shared/entities';
+import { useCallback, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Records } from '../store/Records';
 import type { Table } from '../store/Table';
-import { useAppSelector } from './useStore';
+import { useAppSelector, useAppStore } from './useStore';
 
 export const useRecord = <E extends EntityName>(entity: E, id: string | null | undefined): RecordOf<E> | undefined =>
   useAppSelector(({ sync }) => sync.view.get(entity, id));
@@ -15,13 +16,27 @@ export const useRelated = <E extends EntityName>(
   id: string | null | undefined,
 ): readonly RecordOf<E>[] => useAppSelector(({ sync }) => (id ? sync.view.where(entity, field, id) : []), shallowEqual);
 
-/** A covered screen keeps its old value and catches up when it shows again, so a save never pays for lists out of sight. */
+/**
+ * Selects from the records, but ignores store updates while the screen is not focused. It subscribes to the `focus`
+ * event because `useIsFocused` would re-render the screen on every navigation, even with unchanged records.
+ */
 function useWhileFocused<T>(select: (view: Records) => T): T {
-  const isFocused = useIsFocused();
-  return useAppSelector(
-    ({ sync }) => select(sync.view),
-    (a, b) => a === b || !isFocused,
+  const store = useAppStore();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const removeFocusListener = navigation.addListener('focus', onChange);
+      const removeStoreListener = store.subscribe(() => {
+        if (navigation.isFocused()) onChange();
+      });
+      return () => {
+        removeFocusListener();
+        removeStoreListener();
+      };
+    },
+    [navigation, store],
   );
+  return useSyncExternalStore(subscribe, () => select(store.getState().sync.view));
 }
 
 /** A whole table, for lists and totals. Its identity changes only when one of its records does. */

@@ -19,6 +19,7 @@ import { NavigationRoot } from './NavigationRoot';
 import type { Routes, TabRoutes } from './routes';
 import { screens } from './screens';
 import { SideRail, TabBar } from './TabBar';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const RootStack = createNativeStackNavigator<Routes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -45,8 +46,12 @@ const linkingFor = ({ prefixes, basePath }: Services['links']): LinkingOptions<R
 
 /** The tab bar is drawn by `ScreenFrame`, since it also stays under the screens that tabs lead to. */
 function Tabs(): ReactElement {
+  const preloadedTabs = usePreloadedTabs();
   return (
-    <Tab.Navigator tabBar={() => null} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={() => null}
+      screenOptions={({ route }) => ({ headerShown: false, lazy: !preloadedTabs.includes(route.name) })}
+    >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Customers" component={CustomersScreen} />
       <Tab.Screen name="Projects" component={ProjectsScreen} />

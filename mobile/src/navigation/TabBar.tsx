@@ -10,7 +10,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -66,7 +66,8 @@ function TabButtons({ asRail }: { asRail?: boolean }): ReactElement {
   );
 }
 
-export function TabBar(): ReactElement {
+/** Memoized, since each screen in the stack has one and the navigator re-renders them all on every navigation. */
+export const TabBar = memo(function TabBar(): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -81,7 +82,7 @@ export function TabBar(): ReactElement {
       </LinearGradient>
     </ThemeContext>
   );
-}
+});
 
 export function SideRail(): ReactElement {
   const { t } = useTranslation();

@@ -63,7 +63,7 @@ export interface ScreenEntry<Props = never> {
   hasTabBar?: boolean;
 }
 
-export type Screens<FeatureRoutes> = { [Name in keyof FeatureRoutes & keyof Routes]?: ScreenEntry<ScreenProps<Name>> };
+export type Screens<FeatureRoutes> = { [Name in keyof FeatureRoutes & keyof Routes]: ScreenEntry<ScreenProps<Name>> };
 
 declare global {
   namespace ReactNavigation {
