@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { languages } from '@sunrafter/shared/text/languages';
+import { unitSystems } from '@sunrafter/shared/text/units';
 import { choice, object } from '@sunrafter/shared/validation/fields';
 import type { InferType } from 'yup';
 
-export const unitSystems = ['metric', 'imperial'] as const;
 export const appearances = ['dark', 'light'] as const;
 
 export const settingsSchema = object({

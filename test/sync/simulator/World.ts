@@ -3,7 +3,7 @@ import type { Api } from '../../support/api';
 import { TestDevice } from '../../support/device';
 import type { TestServer } from '../../support/server';
 import { recordsOn } from '../support';
-import { Dice } from './Dice';
+import { SeededRandom } from '../../support/SeededRandom';
 import { textsIn, Witness } from './Witness';
 
 export const UNIT_COST = 7331.17;
@@ -26,7 +26,7 @@ export interface Person {
 
 /** One company, its people and their devices, on a clock that moves only when told to. */
 export class World {
-  readonly dice: Dice;
+  readonly random: SeededRandom;
   readonly witness = new Witness();
   readonly people: Person[] = [];
   readonly story: string[] = [];
@@ -45,22 +45,25 @@ export class World {
     readonly server: TestServer,
     seed: number,
   ) {
-    this.dice = new Dice(seed);
+    this.random = new SeededRandom(seed);
   }
 
   async populate() {
-    const { server, dice } = this;
+    const { server, random } = this;
     server.clock.now = () => this.now;
     this.witness.watch(server.services.db);
     const admin = server.addCompany();
     this.companyId = admin.member.companyId;
-    this.itemId = (await admin.post('/stock-items', { id: dice.uuid(), name: 'Rail', unitCost: UNIT_COST })).id;
-    const others = (['sales', 'project', dice.pick(roles)!, dice.pick(roles)!] as const).slice(0, 2 + dice.below(3));
+    this.itemId = (await admin.post('/stock-items', { id: random.nextUuid(), name: 'Rail', unitCost: UNIT_COST })).id;
+    const others = (['sales', 'project', random.pickItem(roles)!, random.pickItem(roles)!] as const).slice(
+      0,
+      2 + random.nextInt(3),
+    );
     for (const api of [
       admin,
       ...others.map((role, index) => server.addMember(admin, role, `Colleague ${index + 1}`)),
     ]) {
-      const device = await TestDevice.of(api, { now: () => this.now, newId: dice.uuid });
+      const device = await TestDevice.of(api, { now: () => this.now, newId: random.nextUuid });
       this.people.push({
         name: api.member.name,
         api,

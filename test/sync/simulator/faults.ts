@@ -17,16 +17,16 @@ export const witnessed =
 
 /** Syncs over a bad network. If a reply stalls, the sync is left hanging while the world moves on. */
 export async function syncBadly(world: World, person: Person) {
-  const { dice, story, stragglers } = world;
+  const { random, story, stragglers } = world;
   const { device } = person;
   if (person.unstall) return person.unstall();
 
   let onStall: () => void;
   const stalled = new Promise<void>((resolve) => (onStall = resolve));
-  const limit = dice.pick([undefined, undefined, 2, 5]);
+  const limit = random.pickItem([undefined, undefined, 2, 5]);
   device.network = async (request, send) => {
     const deliver = () => witnessed(world, person)({ ...request, params: { ...request.params, limit } }, send);
-    const fate = dice.weighted({ arrives: 16, lost: 1, replyLost: 2, doubled: 1, late: 1, stalls: 2 });
+    const fate = random.pickWeightedKey({ arrives: 16, lost: 1, replyLost: 2, doubled: 1, late: 1, stalls: 2 });
     story.push(`${person.name}: ${request.method} ${request.url} ${fate}`);
     if (fate === 'late') stragglers.push(deliver);
     if (fate === 'lost' || fate === 'late') return lost();
@@ -53,7 +53,7 @@ export async function syncBadly(world: World, person: Person) {
 
 /** Something goes wrong for one person. With `keepsHistory`, nothing happens that may drop their sent changes. */
 export async function mishap(world: World, person: Person, keepsHistory: boolean) {
-  const { dice, server, stragglers } = world;
+  const { random, server, stragglers } = world;
   const {
     device,
     device: { disk },
@@ -64,22 +64,23 @@ export async function mishap(world: World, person: Person, keepsHistory: boolean
 
   const mishaps = {
     killed: () => device.kill(),
-    killedAtWrite: () => (device.writesUntilKill = 1 + dice.below(6)),
-    cacheCorrupt: () => disk.keys('cache').length && disk.values.set(dice.pick(disk.keys('cache'))!, '{"cursor":'),
+    killedAtWrite: () => (device.writesUntilKill = 1 + random.nextInt(6)),
+    cacheCorrupt: () =>
+      disk.keys('cache').length && disk.values.set(random.pickItem(disk.keys('cache'))!, '{"cursor":'),
     cacheFolderCleared: () => disk.cacheFolder.clear(),
     stragglerArrives: () =>
       stragglers
-        .splice(dice.below(stragglers.length || 1), 1)[0]?.()
+        .splice(random.nextInt(stragglers.length || 1), 1)[0]?.()
         .catch(() => undefined),
     tokensExpire: () => (world.now += 2 * HOUR_MS),
     wrongClock() {
       world.hasWrongClocks = true;
-      device.clockErrorMs = dice.pick([HOUR_MS, -HOUR_MS, 365 * DAY_MS, -365 * DAY_MS])!;
+      device.clockErrorMs = random.pickItem([HOUR_MS, -HOUR_MS, 365 * DAY_MS, -365 * DAY_MS])!;
     },
-    storageFull: () => (disk.capacity = Math.max(0, disk.used + 1500 - dice.below(6000))),
+    storageFull: () => (disk.capacity = Math.max(0, disk.used + 1500 - random.nextInt(6000))),
     storageFreed: () => (disk.capacity = Infinity),
-    roleChanged: () => changeMember({ role: dice.pick(roles) }),
-    removed: () => dice.oneIn(2) && changeMember({ active: false }),
+    roleChanged: () => changeMember({ role: random.pickItem(roles) }),
+    removed: () => random.nextBoolean(1 / 2) && changeMember({ active: false }),
     async signsOut() {
       device.network = lost;
       person.openForm = undefined;
@@ -87,7 +88,7 @@ export async function mishap(world: World, person: Person, keepsHistory: boolean
     },
   };
   const rare = Number(!keepsHistory);
-  const name = dice.weighted({
+  const name = random.pickWeightedKey({
     killed: 2,
     killedAtWrite: 5,
     cacheCorrupt: 1,

@@ -8,18 +8,18 @@ import { World } from './World';
 const STEPS = 90;
 
 async function live(world: World) {
-  const { dice, people } = world;
-  const backupStep = dice.oneIn(8) ? dice.below(STEPS / 2) : undefined;
+  const { random, people } = world;
+  const backupStep = random.nextBoolean(1 / 8) ? random.nextInt(STEPS / 2) : undefined;
   let restore: (() => Promise<void>) | undefined;
 
   for (let step = 0; step < STEPS; step++) {
     if (step === backupStep) restore = planRestore(world);
     if (step === backupStep! + STEPS / 3) await restore!();
     world.now += 5000;
-    const person = dice.pick(people)!;
+    const person = random.pickItem(people)!;
     if (!(await world.revive(person))) continue;
     checkOwnMovesShow(world, person, world.look(person));
-    const kind = dice.weighted({ work: 11, sync: 6, mishap: 3 });
+    const kind = random.pickWeightedKey({ work: 11, sync: 6, mishap: 3 });
     if (kind === 'work') await work(world, person);
     else if (kind === 'sync') await syncBadly(world, person);
     else await mishap(world, person, backupStep !== undefined);
@@ -34,7 +34,7 @@ async function calmDown(world: World) {
   for (const person of [...world.people, ...world.people]) {
     Object.assign(person.device, { network: witnessed(world, person), writesUntilKill: Infinity });
     person.device.disk.capacity = Infinity;
-    if (world.dice.oneIn(2)) person.device.kill();
+    if (world.random.nextBoolean(1 / 2)) person.device.kill();
     for (let tries = 0; tries < 2 && (await world.revive(person)); tries++) {
       await person.device.sync();
       if (person.device.account.engine) break;

@@ -47,12 +47,12 @@ class NothingToWorkOn extends Error {}
 
 /** One person does one random thing on their device, as a screen would. */
 export async function work(world: World, person: Person) {
-  const { dice, witness } = world;
+  const { random, witness } = world;
   const { device } = person;
   const typedNow: Typed[] = [];
 
   function any<E extends EntityName>(entity: E) {
-    const record = dice.pick(
+    const record = random.pickItem(
       device.view.table(entity).sortedBy(entity === 'replacedEdit' ? ({ version }) => version : byId),
     );
     if (!record) throw new NothingToWorkOn();
@@ -91,7 +91,7 @@ export async function work(world: World, person: Person) {
   const update = (entity, fieldsFor, record = any(entity)) =>
     save(device.editor.update(entity, record, fieldsFor(record)));
   const editCustomer = (record) => {
-    const fields = dice.pick([['phone'], ['address'], ['phone', 'address']])!;
+    const fields = random.pickItem([['phone'], ['address'], ['phone', 'address']])!;
     return update(
       'customer',
       () => Object.fromEntries(fields.map((field) => [field, type(field, record[field])])),
@@ -120,7 +120,8 @@ export async function work(world: World, person: Person) {
     untag: () => update('customer', ({ tags }) => removing({ tags: tags.slice(1) })),
     log: () => save(create('contactLog', { customerId: any('customer').id, text: type('log') })),
     editRequest: () => update('request', ({ notes }) => ({ notes: type('notes', notes) })),
-    moveStatus: () => update('request', () => ({ status: dice.pick(['contacted', 'site_visit', 'quoted', 'lost']) })),
+    moveStatus: () =>
+      update('request', () => ({ status: random.pickItem(['contacted', 'site_visit', 'quoted', 'lost']) })),
     convert() {
       const requestId = any('request').id;
       const projectId = projectIdFor(requestId);
@@ -131,11 +132,11 @@ export async function work(world: World, person: Person) {
     },
     addItem: () =>
       update('task', ({ checklist }) => ({
-        checklist: [...checklist, { id: dice.uuid(), text: type('item'), done: false }],
+        checklist: [...checklist, { id: random.nextUuid(), text: type('item'), done: false }],
       })),
     async tick() {
       const task = any('task');
-      const ticked = dice.pick(task.checklist.filter(({ done }) => !done));
+      const ticked = random.pickItem(task.checklist.filter(({ done }) => !done));
       if (!ticked) return;
       await update(
         'task',
@@ -146,7 +147,7 @@ export async function work(world: World, person: Person) {
     },
     dropItem: () => update('task', ({ checklist }) => removing({ checklist: checklist.slice(1) })),
     moveStock() {
-      const move = { text: type('move'), delta: dice.pick([-7, -1, 2, 30])! };
+      const move = { text: type('move'), delta: random.pickItem([-7, -1, 2, 30])! };
       world.moves.push(move);
       return save(
         create('stockMove', { itemId: world.itemId, delta: move.delta, reason: 'correction', note: move.text }),
@@ -182,7 +183,7 @@ export async function work(world: World, person: Person) {
     },
     decideQuote: () =>
       update('quote', ({ status }) =>
-        status === 'sent' ? { status: dice.pick(['accepted', 'accepted', 'rejected']) } : {},
+        status === 'sent' ? { status: random.pickItem(['accepted', 'accepted', 'rejected']) } : {},
       ),
     addRoof: () => save(create('roofDesign', { requestId: any('request').id, lat: 48, lng: 7.9, faces: facesOver() })),
     editRoof: () => update('roofDesign', ({ faces }) => ({ faces: facesOver(faces) })),
@@ -192,7 +193,7 @@ export async function work(world: World, person: Person) {
       return save(device.editor.upload(device.pick(name, name), owner));
     },
     remove() {
-      const entity = dice.pick([
+      const entity = random.pickItem([
         'customer',
         'customer',
         'request',
@@ -206,25 +207,25 @@ export async function work(world: World, person: Person) {
       return save(removing(device.editor.delete(entity, any(entity).id)));
     },
     settleRefusal() {
-      const group = dice.pick(groupRefused(device.refused));
+      const group = random.pickItem(groupRefused(device.refused));
       if (!group) return;
       const changes = [group.cause, ...group.dependents];
       for (const text of textsIn(changes.map(({ payload }) => ({ ...payload, snapshot: null }))))
         person.dismissed.add(text);
-      if (group.cause.op === 'delete' || dice.oneIn(2)) return device.editor.discard(changes);
+      if (group.cause.op === 'delete' || random.nextBoolean(1 / 2)) return device.editor.discard(changes);
       repeating(removing(changes));
       return device.editor.resend(changes);
     },
     settleNotice() {
       const { id, entity, recordId, mine } = any('replacedEdit');
       const dismissal = device.editor.delete('replacedEdit', id);
-      if (dice.oneIn(2)) return save(dismissal);
+      if (random.nextBoolean(1 / 2)) return save(dismissal);
       repeating(mine);
       return save({ entity: entity as EntityName, recordId, op: 'update', payload: mine }, dismissal);
     },
   };
 
-  const action = device.view.table('customer').size ? dice.weighted(weights) : 'addCustomer';
+  const action = device.view.table('customer').size ? random.pickWeightedKey(weights) : 'addCustomer';
   world.story.push(`${person.name}: ${action}`);
   try {
     await actions[action]();

@@ -1,4 +1,5 @@
 import { languages } from '@sunrafter/shared/text/languages';
+import { unitSystems } from '@sunrafter/shared/text/units';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -13,7 +14,7 @@ import { useMe } from '../../hooks/useMe';
 import { useServices } from '../../hooks/useServices';
 import { useAppStore, useSettings } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { appearances, settingsChanged, unitSystems } from '../../store/settingsSlice';
+import { appearances, settingsChanged } from '../../store/settingsSlice';
 import { SignOutButton } from './SignOutButton';
 import { SyncRow } from './SyncRow';
 
