@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@sunrafter/shared/dates';
 import { expect } from 'vitest';
-import { offline, online } from '../support/device';
+import { offline, online, type TestDevice } from '../support/device';
+import { addQuotingGround } from '../support/quotes';
 import { expectInStep, test } from './fixtures';
 import { backUp } from './support';
 
@@ -122,6 +123,38 @@ test('after a restore from an older backup, devices resend their recent work una
   expect(await admin.get(`/stock-items/${itemId}`)).toMatchObject({ qty: 13 });
   expect(phone.refused).toEqual([]);
   await expectInStep(phone, sales);
+});
+
+test('after a restore, the PDF of a quote send that is now refused is not uploaded again', async ({
+  server,
+  team,
+  deviceOf,
+}) => {
+  const { request } = await addQuotingGround(team.admin);
+  const { id: quoteId } = await team.admin.post('/quotes', { requestId: request.id });
+  const [phone, office] = [await deviceOf(team.sales), await deviceOf(team.admin)];
+  async function sendQuote(device: TestDevice, label: string) {
+    const draft = device.view.get('quote', quoteId)!;
+    await device.editor.save(
+      device.editor.update('quote', draft, {
+        status: 'sent',
+        lines: [{ itemId: null, label, qty: 1, unitPrice: 100 }],
+      }),
+      device.editor.upload(device.pick(label, 'quote.pdf', 'application/pdf'), { quoteId }),
+    );
+    await device.sync();
+  }
+
+  const restore = backUp(server);
+  await sendQuote(phone, 'Before the restore');
+  await restore();
+  await office.sync();
+  await sendQuote(office, 'After the restore');
+  await phone.sync();
+
+  const { pdfFileId } = await team.admin.get(`/quotes/${quoteId}`);
+  expect(String(await team.admin.get(`/files/${pdfFileId}`))).toBe('After the restore');
+  expect(phone.refused.map(({ entity }) => entity)).toEqual(['quote', 'fileRecord']);
 });
 
 test('a sent change leaves the device after seven days', async ({ server, team, deviceOf }) => {

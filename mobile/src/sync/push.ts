@@ -60,10 +60,11 @@ export async function pushBatch(context: SyncContext): Promise<boolean> {
       signal,
     });
     const errors = new Map(body.results.map(({ id, error }) => [id, error]));
-    const orphans = state().queue.filter(({ needs, ack }) => needs && !ack && errors.get(needs));
+    // This includes uploads with an `ack` from before a restore, which would otherwise be sent again.
+    const orphans = state().queue.filter(({ needs }) => needs && errors.get(needs));
     const at = api.http.now();
     return [
-      ...orphans.map((upload) => ({ ...upload, error: errors.get(upload.needs!) })),
+      ...orphans.map((upload) => ({ ...upload, ack: undefined, error: errors.get(upload.needs!) })),
       ...batch.map((change, index) => {
         const { error, seq } = body.results[index]!;
         return { ...change, error, ack: error ? undefined : { epoch: body.epoch, seq: seq!, at } };

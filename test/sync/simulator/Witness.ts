@@ -26,11 +26,18 @@ interface Displacement {
 
 export const textsIn = (value: unknown): string[] => JSON.stringify(value)?.match(/~\w+~/g) ?? [];
 
+/** Returns the texts that `payload` writes. A quote's `snapshot` and a list's `remove` only refer to existing ones. */
+export function getWrittenTexts(payload: object): string[] {
+  return textsIn(JSON.stringify(payload, (key, value) => (key === 'snapshot' || key === 'remove' ? undefined : value)));
+}
+
 /** Watches SQLite through triggers, so that what it knows of each text's fate owes nothing to the sync code. */
 export class Witness {
   readonly typed = new Map<string, Typed>();
   /** Whose call the server is working on. */
   caller!: Person;
+  /** Texts that had been replaced or deleted before a restore brought them back. */
+  restoredTexts = new Set<string>();
   log = { landed: [] as string[], displaced: [] as Displacement[], told: [] as string[] };
 
   watch({ sqlite }: Database) {

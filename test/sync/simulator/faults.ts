@@ -118,6 +118,8 @@ export function planRestore(world: World) {
     await restore();
     // A kept connection to the old server would fail one call, at a moment that the seed does not decide.
     globalAgent.destroy();
+    const displacedSinceBackup = witness.log.displaced.slice(log.displaced.length);
+    witness.restoredTexts = new Set(displacedSinceBackup.map(({ text }) => text));
     witness.log = log;
     witness.watch(server.services.db);
     world.hasRestored = true;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import type { Api } from '../../support/api';
 import { recordsFor, recordsOn } from '../support';
-import { textsIn, type Typed } from './Witness';
+import { getWrittenTexts, textsIn, type Typed } from './Witness';
 import { UNIT_COST, type Person, type World } from './World';
 
 function unsettledOf({ device }: Person) {
@@ -9,8 +9,7 @@ function unsettledOf({ device }: Person) {
   return account.phase === 'signedOut' ? (account.ending?.unsent ?? []) : device.refused;
 }
 
-const holds = (changes, text: string) =>
-  changes.some(({ payload }) => textsIn({ ...payload, snapshot: null }).includes(text));
+const holds = (changes, text: string) => changes.some(({ payload }) => getWrittenTexts(payload).includes(text));
 const isRefused = ({ text, author }: Typed) =>
   author.dismissed.has(text) ||
   holds(
@@ -33,7 +32,7 @@ export function checkOwnMovesShow(world: World, person: Person, shown: string[])
 
 /** Every saved text was applied once, or replaced, or refused; and its author knows of the last two. */
 export async function checkNothingLost(world: World) {
-  const { typed, log } = world.witness;
+  const { typed, log, restoredTexts } = world.witness;
   const isTold = ({ text, author }: Typed) => log.told.includes(author.api.member.id + text);
   const isOrderly = !world.hasWrongClocks && !world.hasRestored;
 
@@ -47,6 +46,7 @@ export async function checkNothingLost(world: World) {
   }
 
   for (const { text, by, successor } of log.displaced) {
+    if (restoredTexts.has(text)) continue;
     const [old, next] = [typed.get(text)!, typed.get(successor!)];
     const seenBy = next?.repeats ? Infinity : by.lastRemovalAt;
     const wasSeen =

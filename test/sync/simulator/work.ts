@@ -4,7 +4,7 @@ import { printedFields } from '@sunrafter/shared/entities/quote';
 import { takeSnapshot } from '@sunrafter/shared/entities/quoteSnapshot';
 import type { Edit } from '../../../mobile/src/sync/Editor';
 import { groupRefused } from '../../../mobile/src/sync/refusedGroups';
-import { textsIn, type Typed } from './Witness';
+import { getWrittenTexts, textsIn, type Typed } from './Witness';
 import type { Person, World } from './World';
 
 const weights = {
@@ -210,8 +210,7 @@ export async function work(world: World, person: Person) {
       const group = random.pickItem(groupRefused(device.refused));
       if (!group) return;
       const changes = [group.cause, ...group.dependents];
-      for (const text of textsIn(changes.map(({ payload }) => ({ ...payload, snapshot: null }))))
-        person.dismissed.add(text);
+      for (const text of changes.flatMap(({ payload }) => getWrittenTexts(payload))) person.dismissed.add(text);
       if (group.cause.op === 'delete' || random.nextBoolean(1 / 2)) return device.editor.discard(changes);
       repeating(removing(changes));
       return device.editor.resend(changes);
