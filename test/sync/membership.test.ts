@@ -170,3 +170,15 @@ test('a sent change leaves the device after seven days', async ({ server, team, 
     expect(phone.disk.keys('queue')).toHaveLength(kept);
   }
 });
+
+test('a sent change is retained when the device clock jumps forward during a pull', async ({ team, deviceOf }) => {
+  const phone = await deviceOf(team.sales);
+  await phone.create('customer', { name: 'Anke Röder' });
+  await phone.sync();
+  phone.network = (_request, send) => {
+    phone.clockErrorMs = 365 * DAY_MS;
+    return send();
+  };
+  await phone.sync();
+  expect(phone.disk.keys('queue')).toHaveLength(1);
+});

@@ -218,10 +218,11 @@ export class SyncEngine {
   private async tidy(): Promise<void> {
     const { queue, state } = this.context;
     const { role } = state().actor;
-    const oldest = this.api.http.now() - KEEP_SENT_MS;
+    // `lastSyncedAt` is server time, so a jump of the device clock cannot expire changes early.
+    const retentionStart = state().status.lastSyncedAt! - KEEP_SENT_MS;
     await queue.remove(
       this.sentChanges().filter(
-        ({ ack, entity, payload }) => ack!.at < oldest || (!seesFinance(role) && revealsFinance(entity, payload)),
+        ({ ack, entity, payload }) => ack!.at < retentionStart || (!seesFinance(role) && revealsFinance(entity, payload)),
       ),
     );
     if (this.sweptFor === role) return;
