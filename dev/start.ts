@@ -9,7 +9,7 @@ import cors from 'cors';
 import express from 'express';
 import { pino } from 'pino';
 import { buildScene } from '../mobile/scripts/buildScene';
-import { expo } from '../mobile/scripts/expo';
+import { spawnExpo } from '../mobile/scripts/expo';
 import { createServer } from '../server/src/createServer';
 import { Database } from '../server/src/database';
 import { FileFolder } from '../server/src/files/FileFolder';
@@ -56,7 +56,7 @@ ${Object.entries(logins)
 `);
 
 await buildScene();
-const metro = expo(here('app'), ['start', '--port', APP_PORT, lan ? '--lan' : '--localhost'], {
+const metro = spawnExpo(here('app'), ['start', '--port', APP_PORT, lan ? '--lan' : '--localhost'], {
   EXPO_PUBLIC_DEV_SERVER_PORT: String(listener.port),
   NODE_OPTIONS: '--dns-result-order=ipv4first',
 });

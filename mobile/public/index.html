@@ -27,15 +27,6 @@
       #root {
         display: flex;
       }
-      :focus-visible:not(input, textarea) {
-        outline: 2px solid #fd8f5a;
-        outline-offset: -2px;
-      }
-      /* The navigator hides a covered screen with display: none, where a list measures every row as 0 and loses its place. */
-      [aria-hidden='true'][style*='display: none'] {
-        display: flex !important;
-        visibility: hidden;
-      }
     </style>
   </head>
   <body>

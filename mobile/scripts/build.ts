@@ -1,22 +1,27 @@
 import { once } from 'node:events';
 import { readFile, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { generateSW } from 'workbox-build';
 import { buildScene } from './buildScene';
-import { expo } from './expo';
+import { spawnExpo } from './expo';
 
-const project = join(__dirname, '..');
+const project = fileURLToPath(new URL('..', import.meta.url));
 const web = join(project, 'dist', 'web');
 
-async function exportBundles(folder: string, platforms: string[], ...options: string[]): Promise<void> {
+async function exportBundles(outputDirectory: string, platforms: string[], ...options: string[]): Promise<void> {
   const args = [
     'export',
     '--output-dir',
-    folder,
+    outputDirectory,
+    // Metro's default is a single worker on two cores.
+    '--max-workers',
+    String(availableParallelism()),
     ...platforms.flatMap((platform) => ['--platform', platform]),
     ...options,
   ];
-  const [code] = (await once(expo(project, args), 'exit')) as [number | null];
+  const [code] = (await once(spawnExpo(project, args), 'exit')) as [number | null];
   if (code !== 0) throw new Error(`The export for ${platforms.join(' and ')} failed.`);
 }
 
@@ -51,4 +56,4 @@ async function build(): Promise<void> {
   await exportBundles(join(project, 'dist', 'phone'), ['ios', 'android'], '--no-bytecode');
 }
 
-void build();
+await build();

@@ -1,14 +1,15 @@
 import { createHash } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
 
-const folder = join(__dirname, '..', 'src', 'scene');
+const sceneDirectory = fileURLToPath(new URL('../src/scene', import.meta.url));
 
 /** Bundles the 3D page into one string that the app imports. Returns its script's hash, as a content policy names it. */
 export async function buildScene(): Promise<string> {
   const { outputFiles } = await build({
-    entryPoints: [join(folder, 'main.ts')],
+    entryPoints: [join(sceneDirectory, 'main.ts')],
     bundle: true,
     minify: true,
     write: false,
@@ -23,8 +24,6 @@ export async function buildScene(): Promise<string> {
 <style>html, body { height: 100%; margin: 0; overflow: hidden } canvas { display: block }</style>
 <canvas></canvas>
 <script>${script}</script>`;
-  await writeFile(join(folder, 'page.generated.js'), `export const scenePage = ${JSON.stringify(page)};\n`);
+  await writeFile(join(sceneDirectory, 'page.generated.js'), `export const scenePage = ${JSON.stringify(page)};\n`);
   return hash;
 }
-
-if (require.main === module) void buildScene();

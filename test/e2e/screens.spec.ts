@@ -21,6 +21,14 @@ const cutOffTexts = (page: Page) =>
       .map(({ textContent }) => textContent);
   });
 
+/** Opens `url` through the history API, which saves the app's start-up time for each screen. */
+const navigateWithoutReload = (page: Page, url: string) =>
+  page.evaluate(async (url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  }, url);
+
 for (const { name: look, ...options } of looks) {
   test(`every screen is whole and accessible: ${look}`, async ({ server, open }) => {
     test.setTimeout(300_000);
@@ -64,9 +72,12 @@ for (const { name: look, ...options } of looks) {
     await signIn(page, logins.admin.email, SAMPLE_PASSWORD);
     if (look.endsWith('light')) await page.getByRole('radio', { name: 'Light' }).click();
     await inspect('Settings');
+    const titles = new Set();
     for (const [screen, path] of Object.entries(tour)) {
-      await page.goto(`${server.url}/app/${path}`);
+      await navigateWithoutReload(page, `/app/${path}`);
       await inspect(screen);
+      titles.add(await page.getByRole('heading').first().textContent());
     }
+    expect(titles.size).toBeGreaterThan(30);
   });
 }

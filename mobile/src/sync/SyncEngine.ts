@@ -222,7 +222,8 @@ export class SyncEngine {
     const retentionStart = state().status.lastSyncedAt! - KEEP_SENT_MS;
     await queue.remove(
       this.sentChanges().filter(
-        ({ ack, entity, payload }) => ack!.at < retentionStart || (!seesFinance(role) && revealsFinance(entity, payload)),
+        ({ ack, entity, payload }) =>
+          ack!.at < retentionStart || (!seesFinance(role) && revealsFinance(entity, payload)),
       ),
     );
     if (this.sweptFor === role) return;

@@ -1,3 +1,4 @@
+import './global.css';
 import type { Services } from '../../services/Services';
 import { commonServices } from '../common';
 import { DateInput } from './DateInput';
