@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { logins, SAMPLE_PASSWORD } from '../../dev/sample/logins';
 import { sampleTour } from '../support/tour';
-import { expect, signIn, test } from './fixtures';
+import { expect, signIn, tab, test } from './fixtures';
 
 const looks = [
   { name: '390-dark', viewport: { width: 390, height: 844 }, locale: 'en-GB' },
@@ -81,3 +81,11 @@ for (const { name: look, ...options } of looks) {
     expect(titles.size).toBeGreaterThan(30);
   });
 }
+
+test('an inactive tab is hidden, so it cannot receive keyboard focus', async ({ team, open }) => {
+  const page = await open(team.admin, 'more');
+  const settingsRow = page.getByRole('button', { name: /^Settings/, includeHidden: true });
+  await expect(settingsRow).toBeVisible();
+  await tab(page, 'Customers').click();
+  await expect(settingsRow).toHaveCSS('visibility', 'hidden');
+});

@@ -109,17 +109,20 @@ export async function checkBusinessRules(world: World, admin: Api, records) {
   assert.equal(clash, undefined, 'quote numbers are unique');
 }
 
+/** Returns the texts in the device's unacknowledged changes, including the contents of their files. */
+async function getUnsentTexts({ device: { disk } }: Person) {
+  const changes = disk.keys('queue').map((key) => JSON.parse(disk.values.get(key)!));
+  const unsentChanges = changes.filter(({ ack }) => !ack);
+  const unsentFiles = [...disk.files].filter(([key]) => unsentChanges.some(({ id }) => key.includes(id)));
+  const fileContents = await Promise.all(unsentFiles.map(([, blob]) => blob.text()));
+  return new Set(textsIn([unsentChanges, fileContents]));
+}
+
 /** A device ends on the server's view for its role, and holds nothing that it should not. */
 export async function checkDevice(world: World, person: Person) {
   const { device, api, name } = person;
   const { role, active } = world.memberOf(person);
-  const ownUnsent = new Set(
-    device.disk
-      .keys('queue')
-      .map((key) => device.disk.values.get(key)!)
-      .filter((entry) => !JSON.parse(entry).ack)
-      .flatMap(textsIn),
-  );
+  const ownUnsent = await getUnsentTexts(person);
   const dump = await device.disk.dump();
   if (!active || role === 'project') {
     const forbidden = textsIn(dump).filter(

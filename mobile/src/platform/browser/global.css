@@ -7,3 +7,7 @@
   display: flex !important;
   visibility: hidden;
 }
+/* The navigator only moves inactive tabs behind the active one, where they would still receive keyboard focus. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}
