@@ -5,10 +5,11 @@ import Building from 'lucide-react-native/icons/building';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
+import { FormScrollView } from '../../components/FormScrollView';
 import { Submit } from '../../components/form/Submit';
 import { TextField } from '../../components/form/TextField';
 import { useForm } from '../../components/form/useForm';
@@ -87,7 +88,7 @@ export function SignInScreen({ navigation }: Props): ReactElement {
   const ending = useAppSelector(({ account }) => (account.phase === 'signedOut' ? account.ending : undefined));
   return (
     <Page>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} contentContainerStyle={styles.scroller}>
+      <FormScrollView bounces={false} contentContainerStyle={styles.scroller}>
         {!isDesktop && <Hero />}
         <LinearGradient
           colors={theme.page}
@@ -101,7 +102,7 @@ export function SignInScreen({ navigation }: Props): ReactElement {
             )}
           </Stack>
         </LinearGradient>
-      </ScrollView>
+      </FormScrollView>
     </Page>
   );
 }

@@ -13,6 +13,7 @@ import { useContactLinks } from '../../hooks/useContactLinks';
 import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useNow';
 import { useRecord } from '../../hooks/useRecords';
+import { CustomerLinkRow } from '../customers/CustomerLinkRow';
 import { useTeam } from './useTeam';
 
 /** Who the project is for, where and when it is, and who builds it. */
@@ -35,12 +36,7 @@ export function ProjectFacts({ project, customer }: { project: Project; customer
   const chevron = <Icon icon={ChevronRight} size={18} />;
   return (
     <CardList>
-      <InfoRow
-        label={t('terms.entity.customer')}
-        value={customer?.name}
-        trailing={chevron}
-        onPress={() => navigation.navigate('Customer', { id: project.customerId })}
-      />
+      <CustomerLinkRow customerId={project.customerId} />
       {customer?.phone ? <InfoRow label={t('customers.phone')} value={customer.phone} onPress={links.call} /> : null}
       <InfoRow
         label={t('projects.site')}

@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { useContactLinks } from '../../hooks/useContactLinks';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecord } from '../../hooks/useRecords';
+import { CustomerLinkRow } from '../customers/CustomerLinkRow';
 import { AssignSheet } from './AssignSheet';
 import { RequestFieldSheet } from './RequestFieldSheet';
 
@@ -56,12 +57,7 @@ export function RequestFacts({ request, customer }: { request: Request; customer
   return (
     <>
       <CardList>
-        <InfoRow
-          label={t('terms.entity.customer')}
-          value={customer?.name}
-          trailing={chevron}
-          onPress={() => navigation.navigate('Customer', { id: customerId })}
-        />
+        <CustomerLinkRow customerId={customerId} />
         <InfoRow
           label={t('requests.site')}
           value={siteAddress}
