@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Customer } from '@sunrafter/shared/entities/customer';
 import type { Request } from '@sunrafter/shared/entities/request';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -26,7 +25,6 @@ const labels = {
 export function RequestFacts({ request, customer }: { request: Request; customer?: Customer }): ReactElement {
   const { id, customerId, siteAddress, nextActionAt } = request;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const format = useFormat();
   const links = useContactLinks(customer, request);
   const assignee = useRecord('member', request.assigneeId);
