@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import { languages } from '@sunrafter/shared/text/languages';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
@@ -6,9 +5,7 @@ import { version } from '../../package.json';
 import type { Services } from '../services/Services';
 
 /** The adapters whose libraries serve phones and browsers alike. */
-export function commonServices(): Pick<Services, 'clock' | 'newId' | 'version' | 'deviceSettings' | 'onNetworkHint'> {
-  // Left on, NetInfo asks a Google address whether the internet is there. Our own calls tell us that.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+export function commonServices(): Pick<Services, 'clock' | 'newId' | 'version' | 'deviceSettings'> {
   const locales = getLocales();
   const [language] = locales.flatMap(({ languageCode }) => languages.filter((known) => known === languageCode));
   return {
@@ -19,6 +16,5 @@ export function commonServices(): Pick<Services, 'clock' | 'newId' | 'version' |
       language: language ?? 'en',
       units: locales[0].measurementSystem === 'us' ? 'imperial' : 'metric',
     },
-    onNetworkHint: (listener) => NetInfo.addEventListener(listener),
   };
 }

@@ -4,6 +4,7 @@ import { commonServices } from '../common';
 import { DateInput } from './DateInput';
 import { documentServices } from './documents';
 import { mediaServices } from './media';
+import { addNetworkListener } from './network';
 import { notificationServices } from './notifications';
 import { roofServices } from './roof';
 import { sharing } from './sharing';
@@ -29,5 +30,6 @@ export const browserServices = (serverUrl: string, basePath?: string): Services 
   fileStore,
   tabs,
   guardExit,
+  onNetworkHint: addNetworkListener,
   DateInput,
 });

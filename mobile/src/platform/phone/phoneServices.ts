@@ -5,6 +5,7 @@ import { DateInput } from './DateInput';
 import { documentServices } from './documents';
 import { fileStore } from './fileStore';
 import { mediaServices } from './media';
+import { addNetworkListener } from './network';
 import { notificationServices } from './notifications';
 import { roofServices } from './roof';
 import { sharing } from './sharing';
@@ -22,5 +23,6 @@ export const phoneServices = (serverUrl: string, mapsKey?: string): Services => 
   storage: AsyncStorage,
   tabs: soleTab(),
   fileStore,
+  onNetworkHint: addNetworkListener,
   DateInput,
 });
