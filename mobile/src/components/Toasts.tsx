@@ -28,7 +28,7 @@ function setCurrentToast(next?: ToastState): void {
   for (const listener of listeners) listener();
 }
 
-function subscribe(listener: () => void): () => void {
+function subscribeToToast(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -42,7 +42,7 @@ export function showToast(message: string, tone: NoticeTone = 'success'): void {
 
 function ToastBody({ overlayId }: { overlayId?: string }): ReactNode {
   const styles = useStyles();
-  const toast = useSyncExternalStore(subscribe, () => currentToast);
+  const toast = useSyncExternalStore(subscribeToToast, () => currentToast);
   if (!toast || toast.overlayIds.at(-1) !== overlayId) return null;
   return (
     <Row role="alert" style={styles.toast}>
