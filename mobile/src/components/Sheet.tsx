@@ -104,7 +104,7 @@ function SheetContent({ title, onClose, footer, holdsList, children }: SheetProp
       ) : (
         <FormScrollView contentContainerStyle={[styles.inset, styles.content]}>{children}</FormScrollView>
       )}
-      {footer ? <Stack style={styles.inset}>{footer}</Stack> : null}
+      {footer ? <Stack style={[styles.inset, holdsList && styles.listFooter]}>{footer}</Stack> : null}
     </View>
   );
 }
@@ -134,6 +134,7 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
   },
   floating: { borderRadius: radius.dialog },
+  listFooter: { paddingTop: space.md },
   tall: { height: 640 },
   inset: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   content: { gap: space.lg },
