@@ -70,7 +70,7 @@ export async function mishap(world: World, person: Person, keepsHistory: boolean
     cacheFolderCleared: () => disk.cacheFolder.clear(),
     stragglerArrives: () =>
       stragglers
-        .splice(random.nextInt(stragglers.length || 1), 1)[0]?.()
+        .splice(random.nextInt(stragglers.length), 1)[0]?.()
         .catch(() => undefined),
     tokensExpire: () => (world.now += 2 * HOUR_MS),
     wrongClock() {

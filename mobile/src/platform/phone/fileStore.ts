@@ -16,11 +16,12 @@ function uriOf(key: string): string | undefined {
 
 export const fileStore: FileStore = {
   async put(key, source) {
+    const directory = getFileDirectory();
     // Write and then rename, so that `key` never names a partial file. The suffix separates concurrent downloads.
-    const partial = new File(getFileDirectory(), `${key}_${randomUUID()}`);
-    if (typeof source === 'string') await new File(source).copy(partial, { overwrite: true });
+    const partial = new File(directory, `${key}_${randomUUID()}`);
+    if (typeof source === 'string') await new File(source).copy(partial);
     else partial.write(new Uint8Array(source));
-    await partial.move(new File(getFileDirectory(), key), { overwrite: true });
+    await partial.move(new File(directory, key), { overwrite: true });
   },
   uriOf: async (key) => uriOf(key),
   async formPart(key, mime) {

@@ -4,17 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { InfoRow } from '../../components/Rows';
-import { useRecord } from '../../hooks/useRecords';
 
 /** A `CardList` row that shows the customer's name and opens the customer's screen. */
-export function CustomerLinkRow({ customerId }: { customerId: string }): ReactElement {
+export function CustomerLinkRow({ customerId, name }: { customerId: string; name?: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const customer = useRecord('customer', customerId);
   return (
     <InfoRow
       label={t('terms.entity.customer')}
-      value={customer?.name}
+      value={name}
       trailing={<Icon icon={ChevronRight} size={18} />}
       onPress={() => navigation.navigate('Customer', { id: customerId })}
     />

@@ -36,7 +36,7 @@ export function ProjectFacts({ project, customer }: { project: Project; customer
   const chevron = <Icon icon={ChevronRight} size={18} />;
   return (
     <CardList>
-      <CustomerLinkRow customerId={project.customerId} />
+      <CustomerLinkRow customerId={project.customerId} name={customer?.name} />
       {customer?.phone ? <InfoRow label={t('customers.phone')} value={customer.phone} onPress={links.call} /> : null}
       <InfoRow
         label={t('projects.site')}

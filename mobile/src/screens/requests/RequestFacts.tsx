@@ -55,7 +55,7 @@ export function RequestFacts({ request, customer }: { request: Request; customer
   return (
     <>
       <CardList>
-        <CustomerLinkRow customerId={customerId} />
+        <CustomerLinkRow customerId={customerId} name={customer?.name} />
         <InfoRow
           label={t('requests.site')}
           value={siteAddress}
